@@ -1,0 +1,32 @@
+// Packages that ship untranspiled or only as ES modules.
+const UNTRANSPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'nativewind',
+  'p-queue',
+  'p-timeout',
+];
+const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED.join('|')})`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{modules,server}/**/*.test.ts'],
+      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transformIgnorePatterns,
+    },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/{app,src}/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/testing/emptyModule.js' },
+      setupFilesAfterEnv: ['<rootDir>/testing/setUpDevice.js'],
+      transformIgnorePatterns,
+    })),
+  ],
+};

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import { CHAINS } from './chains';
+
+export const MAX_SHOWINGS_PER_DAY = 2000;
+
+const textSchema = z.string().min(1);
+const seatsSchema = z.int().nonnegative().nullable();
+
+/** Seoul wall-clock time on the real calendar day, such as `2027-01-10T01:10`. */
+const stampSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
+
+export const chainSchema = z.enum(CHAINS);
+export const dateSchema = z.iso.date();
+export const instantSchema = z.iso.datetime();
+
+export const cinemaSchema = z.object({
+  id: z.string().regex(/^[ABC]:[\w-]{1,32}$/),
+  chain: chainSchema,
+  branchCode: textSchema,
+  name: textSchema,
+  nameEn: textSchema.optional(),
+  region: z.string(),
+  cachedAt: instantSchema,
+});
+
+export const showingSchema = z
+  .object({
+    id: textSchema,
+    cinemaId: textSchema,
+    date: dateSchema,
+    filmId: textSchema,
+    filmTitle: textSchema,
+    filmTitleEn: textSchema.optional(),
+    format: z.string(),
+    screen: z.string(),
+    start: stampSchema,
+    end: stampSchema,
+    runtimeMin: z.int().nonnegative(),
+    seatsLeft: seatsSchema,
+    seatsTotal: seatsSchema,
+    soldOut: z.boolean(),
+    dayPassEligible: z.boolean().nullable(),
+  })
+  .refine(({ start, end }) => start < end, 'A showing must end after it starts.');
+
+const replySchema = z.object({
+  status: z.enum(['ok', 'partial', 'failed']),
+  fetchedAt: instantSchema,
+  message: z.string().optional(),
+});
+
+export const cinemasReplySchema = replySchema.extend({ cinemas: z.array(cinemaSchema) });
+export const showingsReplySchema = replySchema.extend({
+  showings: z.array(showingSchema).max(MAX_SHOWINGS_PER_DAY),
+});
+
+export type Cinema = z.infer<typeof cinemaSchema>;
+export type Showing = z.infer<typeof showingSchema>;
+export type CinemasReply = z.infer<typeof cinemasReplySchema>;
+export type ShowingsReply = z.infer<typeof showingsReplySchema>;
