@@ -1,0 +1,4 @@
+export { hasAllowedShowing } from './allowed';
+export { type Day, prepareDay } from './day';
+export { findPlans, hasPlans } from './plans';
+export * from './types';
