@@ -4,6 +4,7 @@ import { extname, join, resolve } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
+import { getPath } from 'hono/utils/url';
 
 const HASHED_FILES = /^\/(_expo|assets)\//;
 
@@ -16,7 +17,10 @@ export function createWebRoutes(webRoot: string): Hono {
   }
   const serveIndex = serveStatic({ path: indexPath });
 
-  return new Hono().get(
+  // Exported font paths hold `@`. Some clients escape it, and serveStatic refuses any path with an escape.
+  const app = new Hono({ getPath: (request) => getPath(request).replaceAll('%40', '@') });
+
+  return app.get(
     '*',
     compress(),
     async (context, next) => {

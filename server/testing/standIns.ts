@@ -1,0 +1,67 @@
+import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
+import { text } from 'node:stream/consumers';
+
+import { type Chain, CHAINS } from '@cinema/showtimes';
+
+import { listen } from '../http/listen';
+import { type ServerOptions, startServer } from '../startServer';
+
+export type SeenRequest = {
+  chain: Chain;
+  wants: 'cinemas' | 'showings';
+  method: string | undefined;
+  url: string;
+  headers: IncomingHttpHeaders;
+  body: string;
+};
+
+/** Returns a body to send with status 200, or nothing when it has taken over the response. */
+export type Answer = (request: SeenRequest, response: ServerResponse) => string | Buffer | void;
+
+export type StandIns = { origins: Record<Chain, string>; close: () => Promise<void> };
+
+const CINEMA_LIST_CALL = /searchRegnList|GetTicketingPageTOBE|onLoad/;
+
+/** A loopback server in place of each chain. */
+export async function startStandIns(answer: Answer): Promise<StandIns> {
+  const unanswered = new Set<ServerResponse>();
+  const servers = await Promise.all(
+    CHAINS.map((chain) =>
+      listen(async (request, response) => {
+        const { method, url = '', headers } = request;
+        const body = await text(request);
+        const wants = CINEMA_LIST_CALL.test(url + body) ? 'cinemas' : 'showings';
+        const reply = answer({ chain, wants, method, url, headers, body }, response);
+        if (reply === undefined) unanswered.add(response);
+        else response.end(reply);
+      }),
+    ),
+  );
+
+  return {
+    origins: Object.fromEntries(
+      CHAINS.map((chain, index) => [chain, servers[index]!.url]),
+    ) as StandIns['origins'],
+    async close() {
+      for (const response of unanswered) response.destroy();
+      await Promise.all(servers.map((server) => server.close()));
+    },
+  };
+}
+
+/** The server with its real readers, all three pointed at stand-ins. The request rate is lifted by default. */
+export async function startWithStandIns(
+  answer: Answer,
+  options: Omit<ServerOptions, 'source' | 'origins'> = {},
+): ReturnType<typeof startServer> {
+  const standIns = await startStandIns(answer);
+  const server = await startServer({
+    requestsPerSecond: Infinity,
+    ...options,
+    origins: standIns.origins,
+  }).catch(async (error: unknown) => {
+    await standIns.close();
+    throw error;
+  });
+  return { url: server.url, close: () => standIns.close().then(server.close) };
+}
