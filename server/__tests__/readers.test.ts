@@ -129,7 +129,7 @@ describe.each(CHAINS)('chain %s', (chain) => {
   ])('the broken row %j gives partial with the others', async (broken) => {
     const reply = await readDay(chain, [{ ...broken, screen: 1 }, {}]);
     expect(reply).toMatchObject({ http: 200, status: 'partial', showings: [{ screen: '3관' }] });
-    expect(reply.message).toContain(CHAIN_NAMES[chain].en);
+    expect(reply.message).toMatch(new RegExp(`^${CHAIN_NAMES[chain].en} sent a row with no readable \\w+`));
   });
 
   test.each(['{"data": [{"mov', '', 'null', '{"something": "else"}'])(

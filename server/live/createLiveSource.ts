@@ -23,7 +23,7 @@ import type { ChainRequest, ListFormat, Reader } from './reader';
 import { cgv } from './readers/cgv';
 import { lotte } from './readers/lotte';
 import { megabox } from './readers/megabox';
-import { readRows } from './readRows';
+import { type Reading, readRows } from './readRows';
 import { createReplyCache } from './replyCache';
 
 const READERS: Record<Chain, Reader> = { A: cgv, B: lotte, C: megabox };
@@ -49,6 +49,11 @@ export type LiveOptions = {
 type CinemaList = Omit<CinemasReply, 'cinemas'> & { cinemas: ListedCinema[] };
 type Outcome = Expiring<Pick<ShowingsReply, 'status' | 'message'>>;
 
+function findFlawInDay(showingCount: number, skipped: number): string | undefined {
+  if (showingCount > MAX_SHOWINGS_PER_DAY) return `more than ${MAX_SHOWINGS_PER_DAY} showings`;
+  return skipped > 0 ? 'a showing with neither an end nor a runtime' : undefined;
+}
+
 export function createLiveSource(options: LiveOptions = {}): Required<Source> {
   const { now = Date.now, requestsPerSecond = 1, origins, deadlineMs = DEADLINE_MS } = options;
   const { log = logToConsole } = options;
@@ -66,7 +71,7 @@ export function createLiveSource(options: LiveOptions = {}): Required<Source> {
     request: ChainRequest,
     format: ListFormat<Row>,
     deadline: AbortSignal,
-  ): Promise<{ rows: Row[]; isWhole: boolean }> {
+  ): Promise<Reading<Row>> {
     try {
       return readRows(await clients[chain].ask(request, deadline), chain, READERS[chain], format);
     } catch (error) {
@@ -76,9 +81,9 @@ export function createLiveSource(options: LiveOptions = {}): Required<Source> {
   }
 
   // A partial reply is soon asked for again, and one with nothing in it is not kept at all.
-  function judge(chain: Chain, isWhole: boolean, records: unknown[], lifeMs: number): Outcome {
-    if (isWhole) return { status: 'ok', expiresAt: now() + lifeMs };
-    const message = `${CHAIN_NAMES[chain].en} sent a reply that could not be read${records.length ? ' in full' : ''}.`;
+  function judge(chain: Chain, flaw: string | undefined, records: unknown[], lifeMs: number): Outcome {
+    if (!flaw) return { status: 'ok', expiresAt: now() + lifeMs };
+    const message = `${CHAIN_NAMES[chain].en} sent ${flaw}.`;
     log(message);
     return { status: 'partial', message, expiresAt: records.length ? now() + SHOWINGS_LIFE_MS : undefined };
   }
@@ -86,13 +91,13 @@ export function createLiveSource(options: LiveOptions = {}): Required<Source> {
   async function fetchCinemas(chain: Chain): Promise<Expiring<CinemaList>> {
     const format = READERS[chain].cinemas;
     const request = format.createRequest(getSeoulDate(now()));
-    const { rows, isWhole } = await fetchRows(chain, request, format, AbortSignal.timeout(deadlineMs));
+    const { rows, flaw } = await fetchRows(chain, request, format, AbortSignal.timeout(deadlineMs));
     const fetchedAt = new Date(now()).toISOString();
     const cinemas = toCinemas(rows, chain, fetchedAt);
 
     // No chain is without cinemas for a whole day.
     const lifeMs = cinemas.length ? CINEMAS_LIFE_MS : SHOWINGS_LIFE_MS;
-    return { ...judge(chain, isWhole, cinemas, lifeMs), fetchedAt, cinemas };
+    return { ...judge(chain, flaw, cinemas, lifeMs), fetchedAt, cinemas };
   }
 
   function readCinemas(chain: Chain): Promise<Expiring<CinemaList>> {
@@ -113,11 +118,10 @@ export function createLiveSource(options: LiveOptions = {}): Required<Source> {
     }
 
     const request = format.createRequest(listed ?? cinema, date);
-    const { rows, isWhole } = await fetchRows(chain, request, format, deadline);
+    const { rows, flaw } = await fetchRows(chain, request, format, deadline);
     const { showings, skipped } = toShowings(rows, cinema, date, format.mergeRows);
-    const hasAll = isWhole && skipped === 0 && showings.length <= MAX_SHOWINGS_PER_DAY;
     return {
-      ...judge(chain, hasAll, showings, SHOWINGS_LIFE_MS),
+      ...judge(chain, flaw ?? findFlawInDay(showings.length, skipped), showings, SHOWINGS_LIFE_MS),
       fetchedAt: new Date(now()).toISOString(),
       showings: showings.slice(0, MAX_SHOWINGS_PER_DAY),
     };
