@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+  TransitionPresets,
+} from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import { usePalette } from '@/hooks/usePalette';
+import { useWording } from '@/hooks/useWording';
+
+import { CinemaSearchSheet } from '../sheets/CinemaSearchSheet';
+import { DetailsSheet } from '../sheets/DetailsSheet';
+import { FilmsSheet } from '../sheets/FilmsSheet';
+import { LINKING, type StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+const SHEET_OPTIONS: StackNavigationOptions = {
+  ...TransitionPresets.BottomSheetAndroid,
+  presentation: 'modal',
+  gestureEnabled: true,
+  cardOverlayEnabled: true,
+  cardStyle: { flex: 1, backgroundColor: 'transparent' },
+  detachPreviousScreen: false,
+};
+
+/** After a crash, the address still names the screen that crashed: `startsAtHome` ignores it. */
+type RootNavigatorProps = { startsAtHome: boolean };
+
+export function RootNavigator({ startsAtHome }: RootNavigatorProps): ReactElement {
+  const { t } = useWording();
+  const { accent, page, card, label, hairline } = usePalette();
+  const stackOptions = useStackOptions();
+
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: accent,
+    background: page,
+    card,
+    text: label,
+    border: hairline,
+  };
+
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ formatter: () => t('appName') }}
+    >
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
+          <Stack.Screen name="CinemaSearch" component={CinemaSearchSheet} />
+          <Stack.Screen name="Details" component={DetailsSheet} />
+          <Stack.Screen name="Films" component={FilmsSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

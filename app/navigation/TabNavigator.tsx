@@ -1,0 +1,55 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Glyph } from '@/components/text/Glyph';
+import { usePalette } from '@/hooks/usePalette';
+import { useWording } from '@/hooks/useWording';
+import { TAB_BAR_HEIGHT } from '@/lib/layout';
+
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { ArchiveNavigator } from './ArchiveNavigator';
+import { PlanNavigator } from './PlanNavigator';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function describeTab(title: string, glyph: 'film' | 'bookmark' | 'settings'): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} tone={focused ? 'accent' : 'secondary'} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const { t } = useWording();
+  const { secondary } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: secondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
+      <Tabs.Screen name="PlanTab" component={PlanNavigator} options={describeTab(t('tabs.plan'), 'film')} />
+      <Tabs.Screen
+        name="ArchiveTab"
+        component={ArchiveNavigator}
+        options={describeTab(t('tabs.archive'), 'bookmark')}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={describeTab(t('tabs.settings'), 'settings')}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import { useAtomValue, useStore } from 'jotai';
+import { type ReactElement, useCallback, useEffect } from 'react';
+
+import { chosenPlanAtom } from '@/atoms/chosenPlan';
+import { cinemaAtom } from '@/atoms/plannerState';
+import { Page } from '@/components/layout/Page';
+import { ResultsBody } from '@/components/results/ResultsBody';
+import { ResultsTitleBar } from '@/components/results/ResultsTitleBar';
+import { useDayLoading } from '@/hooks/useDayLoading';
+import { useWindowShape } from '@/hooks/useWindowShape';
+import type { Plan } from '@/lib/models';
+
+import type { ScreenProps } from '../navigation/routes';
+
+export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement | null {
+  const { isWide } = useWindowShape();
+  const store = useStore();
+  const cinema = useAtomValue(cinemaAtom);
+  useDayLoading();
+
+  // Reached by its address before a cinema was chosen.
+  useEffect(() => {
+    if (!cinema) navigation.popToTop();
+  }, [cinema, navigation]);
+
+  // Folding takes the side pane away, so its plan becomes a screen.
+  useEffect(() => {
+    if (!isWide && navigation.isFocused() && store.get(chosenPlanAtom)) navigation.navigate('Detail');
+  }, [isWide, navigation, store]);
+
+  const handleOpenFilms = useCallback(() => navigation.navigate('Films'), [navigation]);
+  const handleOpenPlan = useCallback(
+    (plan: Plan) => {
+      store.set(chosenPlanAtom, plan);
+      if (!isWide) navigation.navigate('Detail');
+    },
+    [isWide, navigation, store],
+  );
+
+  return (
+    cinema && (
+      <Page isFullWidth={isWide} hasAd>
+        <ResultsTitleBar cinema={cinema} onBack={navigation.goBack} />
+        <ResultsBody cinema={cinema} onOpenPlan={handleOpenPlan} onOpenFilms={handleOpenFilms} />
+      </Page>
+    )
+  );
+}

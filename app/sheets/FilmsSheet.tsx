@@ -1,0 +1,57 @@
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { cinemaAtom } from '@/atoms/plannerState';
+import { filmsOfDayAtom } from '@/atoms/results';
+import { PillButton } from '@/components/buttons/PillButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { FilmMarkRow } from '@/components/films/FilmMarkRow';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { Sheet } from '@/components/layout/Sheet';
+import { useMarkDraft } from '@/hooks/useMarkDraft';
+import { useWording } from '@/hooks/useWording';
+import type { Film } from '@/lib/models';
+
+import type { ScreenProps } from '../navigation/routes';
+
+export function FilmsSheet({ navigation }: ScreenProps<'Films'>): ReactElement {
+  const wording = useWording();
+  const cinema = useAtomValue(cinemaAtom);
+  const films = useAtomValue(filmsOfDayAtom);
+  const { appliedMarks, getMode, setMode, clear, apply } = useMarkDraft();
+
+  const { t } = wording;
+
+  // Old marks come first: a must film that is not showing empties the results.
+  const groups = useMemo(() => {
+    const absent = appliedMarks.filter((mark) => !films.some(({ filmId }) => filmId === mark.filmId));
+    return [
+      { title: t('films.notShowing'), items: absent },
+      { title: t('films.showing'), items: films },
+    ].filter(({ items }) => items.length > 0);
+  }, [appliedMarks, films, t]);
+
+  return (
+    <Sheet
+      title={t('films.title')}
+      subtitle={cinema ? t('films.savedPerChain', { chain: wording.chain(cinema.chain) }) : undefined}
+    >
+      <GroupedList<Film>
+        groups={groups}
+        getKey={({ filmId }) => filmId}
+        renderItem={(film) => <FilmMarkRow film={film} mode={getMode(film)} onChange={setMode} />}
+        ListEmptyComponent={<EmptyState glyph="film-outline" message={t('films.none')} />}
+      />
+      <View className="flex-row flex-wrap gap-2 border-t-[0.5px] border-hairline px-4 py-3">
+        <PillButton label={t('films.clearAll')} className="grow" onPress={clear} />
+        <PillButton
+          isPrimary
+          label={t('films.apply')}
+          className="grow-[3]"
+          onPress={() => apply() && navigation.goBack()}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { atom, type Setter, type WritableAtom } from 'jotai';
+import { atomWithLazy } from 'jotai/utils';
+
+import type { JsonFile } from '@/storage/jsonFile';
+import { attempt } from '@/utils/attempt';
+
+import { toastAtom } from './notices';
+
+type Store<T> = Pick<JsonFile<T>, 'read' | 'save'>;
+
+/** Runs a write and shows its failure. Returns whether it worked. */
+export function writeOrReport(set: Setter, write: () => void): boolean {
+  const isWritten = attempt(write);
+  if (!isWritten) set(toastAtom, { key: 'storage.writeFailed' });
+  return isWritten;
+}
+
+/** A setting takes effect even if it cannot be stored, so a full disk never stops the planner. */
+export function createPreferenceAtom<T>(store: Store<T>, createDefault: () => T): WritableAtom<T, [T], void> {
+  const valueAtom = atomWithLazy(() => store.read() ?? createDefault());
+  return atom(
+    (get) => get(valueAtom),
+    (get, set, value: T) => {
+      if (value === get(valueAtom)) return;
+      set(valueAtom, value);
+      writeOrReport(set, () => store.save(value));
+    },
+  );
+}
+
+/** A collection shows only what is stored, and each change starts from the file, which another tab may have changed. */
+export function createCollectionAtom<T>(
+  store: Store<T[]>,
+): WritableAtom<T[], [(items: T[]) => T[]], boolean> {
+  const itemsAtom = atomWithLazy(() => store.read() ?? []);
+  return atom(
+    (get) => get(itemsAtom),
+    (get, set, change: (items: T[]) => T[]) =>
+      writeOrReport(set, () => {
+        const items = change(store.read() ?? get(itemsAtom));
+        store.save(items);
+        set(itemsAtom, items);
+      }),
+  );
+}

@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../text/AppText';
+import { Tappable } from './Tappable';
+
+type ChipProps = ComponentProps<typeof Tappable> & { label: string; isOn?: boolean; leading?: ReactNode };
+
+export function Chip({
+  label,
+  isOn = false,
+  leading,
+  role = 'button',
+  className = '',
+  ...props
+}: ChipProps): ReactElement {
+  const look = isOn ? 'border-accent bg-tint' : 'border-hairline bg-card';
+  return (
+    <Tappable
+      role={role}
+      aria-checked={role === 'button' ? undefined : isOn}
+      className={`justify-center py-1 ${className}`}
+      {...props}
+    >
+      <View
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-2.5 py-1 ${look}`}
+      >
+        {leading}
+        <AppText
+          variant="control"
+          tone={isOn ? 'accent' : 'label'}
+          className={`shrink text-center ${isOn ? 'font-semibold' : 'font-normal'}`}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}

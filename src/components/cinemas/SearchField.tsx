@@ -1,0 +1,40 @@
+import debounce from 'lodash.debounce';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { usePalette } from '@/hooks/usePalette';
+
+import { Glyph } from '../text/Glyph';
+
+const DEBOUNCE_MS = 100;
+const MAX_LENGTH = 100;
+
+type SearchFieldProps = { label: string; onSearch: (text: string) => void };
+
+// Uncontrolled, so that a render never interrupts a Hangul syllable being composed.
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
+  const palette = usePalette();
+  const handleChangeText = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
+
+  useEffect(() => handleChangeText.cancel, [handleChangeText]);
+
+  return (
+    <View className="justify-center">
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={palette.secondary}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        enterKeyHint="search"
+        maxLength={MAX_LENGTH}
+        className="min-h-11 rounded-group bg-card py-2 pl-10 pr-3 text-[1rem] text-label"
+        onChangeText={handleChangeText}
+      />
+      <View pointerEvents="none" className="absolute left-3">
+        <Glyph name="search" size={18} tone="secondary" />
+      </View>
+    </View>
+  );
+}

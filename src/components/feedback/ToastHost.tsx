@@ -1,0 +1,59 @@
+import { useAtom } from 'jotai';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { toastAtom } from '@/atoms/notices';
+import { useWording } from '@/hooks/useWording';
+import { TAB_BAR_HEIGHT } from '@/lib/layout';
+
+import { Tappable } from '../buttons/Tappable';
+import { AppText } from '../text/AppText';
+import { LiveText } from '../text/LiveText';
+
+const SHOWN_MS = 4000;
+const SHOWN_WITH_UNDO_MS = 8000;
+
+export function ToastHost(): ReactElement {
+  const { t } = useWording();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useAtom(toastAtom);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), toast.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, setToast]);
+
+  return (
+    <View
+      role="status"
+      pointerEvents="box-none"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: bottom + TAB_BAR_HEIGHT + 3 }}
+    >
+      {toast && (
+        <Animated.View
+          key={toast.key}
+          entering={FadeIn.duration(150)}
+          pointerEvents={toast.onUndo ? 'auto' : 'none'}
+          style={{ maxWidth: '100%' }}
+        >
+          <View className="min-h-11 flex-row items-center gap-4 rounded-[22px] bg-label px-4">
+            <LiveText variant="control" tone="inverse" className="shrink py-2">
+              {t(toast.key, { limit: toast.limit })}
+            </LiveText>
+            {toast.onUndo && (
+              <Tappable className="justify-center" onPress={toast.onUndo}>
+                <AppText variant="control" tone="inverse" className="font-bold underline">
+                  {t('common.undo')}
+                </AppText>
+              </Tappable>
+            )}
+          </View>
+        </Animated.View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useWording } from '@/hooks/useWording';
+import type { Film } from '@/lib/models';
+import type { FilmOfDay } from '@/utils/films';
+import { joinFacts } from '@/utils/wording';
+
+import { Segments } from '../forms/Segments';
+import { AppText } from '../text/AppText';
+
+const MODES = ['neutral', 'must', 'exclude'] as const;
+
+export type MarkMode = (typeof MODES)[number];
+
+type FilmMarkRowProps = {
+  film: Film | FilmOfDay;
+  mode: MarkMode;
+  onChange: (film: Film, mode: MarkMode) => void;
+};
+
+export const FilmMarkRow = memo(function FilmMarkRow({
+  film,
+  mode,
+  onChange,
+}: FilmMarkRowProps): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 px-4 pb-1.5 pt-2.5">
+      <View className="shrink grow-[9] basis-[16rem]">
+        <AppText
+          tone={mode === 'exclude' ? 'secondary' : 'label'}
+          className={`font-semibold ${mode === 'exclude' ? 'line-through' : 'no-underline'}`}
+        >
+          {wording.title(film)}
+        </AppText>
+        {'formats' in film && (
+          <AppText variant="note" tone="secondary">
+            {joinFacts(
+              t('films.showings', { count: film.showingCount }),
+              film.formats.map(wording.format).join(', '),
+            )}
+          </AppText>
+        )}
+      </View>
+      <Segments
+        label={wording.title(film)}
+        options={MODES}
+        value={mode}
+        getLabel={(option) => t(`films.modes.${option}`)}
+        className="shrink grow basis-[15rem]"
+        onChange={(next) => onChange(film, next)}
+      />
+    </View>
+  );
+});

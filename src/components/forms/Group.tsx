@@ -1,0 +1,29 @@
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SectionTitle } from '../layout/SectionTitle';
+import { AppText } from '../text/AppText';
+
+type GroupProps = { title?: string; note?: string; children: ReactNode };
+
+/** Rows on a rounded card, with hairlines between them. */
+export function Group({ title, note, children }: GroupProps): ReactElement {
+  return (
+    <View>
+      {title && <SectionTitle>{title}</SectionTitle>}
+      <View className="overflow-hidden rounded-group bg-card">
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={(row as ReactElement).key}>
+            {index > 0 && <View className="ml-4 h-[0.5px] bg-hairline" />}
+            {row}
+          </Fragment>
+        ))}
+      </View>
+      {note && (
+        <AppText variant="note" tone="secondary" className="px-4 pt-2">
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}

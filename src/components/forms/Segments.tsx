@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '../buttons/Tappable';
+import { AppText } from '../text/AppText';
+
+type SegmentsProps<T> = {
+  label: string;
+  options: readonly T[];
+  value: T;
+  getLabel: (option: T) => string;
+  onChange: (option: T) => void;
+  className?: string;
+};
+
+export function Segments<T extends string>({
+  label,
+  options,
+  value,
+  getLabel,
+  onChange,
+  className = '',
+}: SegmentsProps<T>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
+      <View className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
+      {options.map((option) => (
+        <Tappable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          className="grow px-0.5 py-1.5"
+          onPress={() => onChange(option)}
+        >
+          <View
+            className={`min-h-8 items-center justify-center rounded-[18px] px-1.5 ${option === value ? 'bg-thumb' : 'bg-transparent'}`}
+          >
+            <AppText variant="control" tone={option === value ? 'accent' : 'label'} className="font-semibold">
+              {getLabel(option)}
+            </AppText>
+          </View>
+        </Tappable>
+      ))}
+    </View>
+  );
+}

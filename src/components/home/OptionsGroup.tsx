@@ -1,0 +1,46 @@
+import { useAtom } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { plannerStateAtom } from '@/atoms/plannerState';
+import { useWording } from '@/hooks/useWording';
+import { isDayPassOn } from '@/utils/tuning';
+import { joinFacts } from '@/utils/wording';
+
+import { BreakStepper } from '../forms/BreakStepper';
+import { Group } from '../forms/Group';
+import { Row } from '../forms/Row';
+import { SwitchRow } from '../forms/SwitchRow';
+import { AppText } from '../text/AppText';
+import { Glyph } from '../text/Glyph';
+
+type OptionsGroupProps = { onOpenDetails: () => void };
+
+export function OptionsGroup({ onOpenDetails }: OptionsGroupProps): ReactElement {
+  const { t } = useWording();
+  const [state, updateState] = useAtom(plannerStateAtom);
+
+  return (
+    <Group>
+      <Row label={t('home.break')}>
+        <BreakStepper />
+      </Row>
+      <SwitchRow
+        label={t('home.leaveOutSoldOut')}
+        isOn={state.excludeSoldOut}
+        onChange={(excludeSoldOut) => updateState({ excludeSoldOut })}
+      />
+      <Row label={t('details.title')} onPress={onOpenDetails}>
+        <View className="max-w-full flex-row items-center gap-1">
+          <AppText tone="secondary" className="shrink">
+            {joinFacts(
+              isDayPassOn(state) && t('details.dayPass'),
+              t('details.upTo', { films: state.maxFilms }),
+            )}
+          </AppText>
+          <Glyph name="chevron-forward" size={18} tone="secondary" />
+        </View>
+      </Row>
+    </Group>
+  );
+}

@@ -1,0 +1,34 @@
+import { memo, type ReactElement } from 'react';
+import { G, Text } from 'react-native-svg';
+
+import { HEAVY_FONT } from '@/lib/theme';
+import type { Span } from '@/utils/plans';
+import { listTicks, toPercent } from '@/utils/timeAxis';
+
+const MAX_LABELS = 7;
+
+type HourLabelsProps = { axis: Span; y: number; fontSize: number; color: string };
+
+export const HourLabels = memo(function HourLabels({
+  axis,
+  y,
+  fontSize,
+  color,
+}: HourLabelsProps): ReactElement {
+  const everyHours = Math.min(3, Math.ceil((axis.end - axis.start) / 60 / MAX_LABELS));
+
+  return (
+    <G fill={color} fontFamily={HEAVY_FONT} fontSize={fontSize}>
+      {listTicks(axis, everyHours).map((tick) => (
+        <Text
+          key={tick}
+          x={toPercent(tick - axis.start, axis)}
+          y={y}
+          textAnchor={tick === axis.start ? 'start' : tick === axis.end ? 'end' : 'middle'}
+        >
+          {tick / 60}
+        </Text>
+      ))}
+    </G>
+  );
+});

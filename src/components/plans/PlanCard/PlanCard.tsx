@@ -1,0 +1,58 @@
+import type { Combination } from '@cinema/planner';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/lib/models';
+import { formatSpan, listStops, type PlanMaker, type Span, toPlanSpan } from '@/utils/plans';
+import { createPlanSentence } from '@/utils/planText';
+
+import { Tappable } from '../../buttons/Tappable';
+import { AppText } from '../../text/AppText';
+import { FilmLine } from './FilmLine';
+import { SaveButton } from './SaveButton';
+import { Timeline } from './Timeline';
+
+type PlanCardProps = {
+  combination: Combination;
+  makePlan: PlanMaker;
+  axis: Span;
+  isChosen: boolean;
+  onOpen: (plan: Plan) => void;
+};
+
+export const PlanCard = memo(function PlanCard({
+  combination,
+  makePlan,
+  axis,
+  isChosen,
+  onOpen,
+}: PlanCardProps): ReactElement {
+  const wording = useWording();
+  const plan = makePlan(combination);
+  const stops = listStops(plan);
+
+  return (
+    <View testID="plan-card" className="pb-2.5">
+      <Tappable
+        aria-label={createPlanSentence(plan, wording)}
+        className={`gap-1.5 rounded-group border-2 bg-card px-3 pb-2.5 pt-2.5 ${isChosen ? 'border-accent' : 'border-card'}`}
+        onPress={() => onOpen(plan)}
+      >
+        <View className="flex-row flex-wrap items-baseline gap-x-2 pr-8">
+          <AppText variant="figure" tone="accent">
+            {formatSpan(toPlanSpan(plan), ' – ')}
+          </AppText>
+          <AppText variant="note" tone="secondary" className="shrink">
+            {wording.summary(plan)}
+          </AppText>
+        </View>
+        <Timeline stops={stops} axis={axis} />
+        {stops.map((stop, index) => (
+          <FilmLine key={index} stop={stop} wording={wording} />
+        ))}
+      </Tappable>
+      <SaveButton plan={plan} />
+    </View>
+  );
+});

@@ -1,0 +1,84 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive';
+import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/calendar';
+import { toastAtom } from '@/atoms/notices';
+import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/lib/models';
+import { copyText } from '@/services/clipboard';
+import { toPlanKey } from '@/utils/plans';
+import { createPlanText } from '@/utils/planText';
+
+import { PosterShare } from '../Poster/PosterShare';
+import { ActionTile } from './ActionTile';
+import { CalendarNotice } from './CalendarNotice';
+
+// Two pairs, so that four tiles wrap to two rows of two.
+const PAIR = 'shrink grow basis-[8.5rem] flex-row gap-2';
+
+type PlanActionsProps = { plan: Plan; onDelete?: () => void };
+
+export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement {
+  const wording = useWording();
+  const isSaved = useAtomValue(savedPlanKeysAtom).has(toPlanKey(plan));
+  const savePlan = useSetAtom(savePlanAtom);
+  const addToCalendar = useSetAtom(addPlanToCalendarAtom);
+  const showToast = useSetAtom(toastAtom);
+  const [isSharing, setIsSharing] = useState(false);
+  const [problem, setProblem] = useState<CalendarProblem | null>(null);
+
+  const { t } = wording;
+
+  async function handleCopy(): Promise<void> {
+    showToast({ key: (await copyText(createPlanText(plan, wording))) ? 'plan.copied' : 'plan.copyFailed' });
+  }
+
+  async function handleAdd(isRepeatConfirmed: boolean): Promise<void> {
+    setProblem(null);
+    setProblem(await addToCalendar({ plan, wording, isRepeatConfirmed }));
+  }
+
+  function handleShared(hasWorked: boolean): void {
+    setIsSharing(false);
+    if (!hasWorked) showToast({ key: 'plan.shareFailed' });
+  }
+
+  return (
+    <View className="gap-2">
+      {problem && (
+        <CalendarNotice
+          problem={problem}
+          onAddAgain={() => handleAdd(true)}
+          onClose={() => setProblem(null)}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <View className={PAIR}>
+          {onDelete ? (
+            <ActionTile glyph="trash-outline" label={t('archive.delete')} onPress={onDelete} />
+          ) : (
+            <ActionTile
+              glyph={isSaved ? 'bookmark' : 'bookmark-outline'}
+              label={t(isSaved ? 'plan.savedShort' : 'plan.save')}
+              fullLabel={t(isSaved ? 'plan.savedInArchive' : 'plan.saveToArchive')}
+              onPress={() => savePlan(plan)}
+            />
+          )}
+          <ActionTile glyph="image-outline" label={t('plan.shareImage')} onPress={() => setIsSharing(true)} />
+        </View>
+        <View className={PAIR}>
+          <ActionTile glyph="copy-outline" label={t('plan.copyText')} onPress={handleCopy} />
+          <ActionTile
+            glyph="calendar-outline"
+            label={t('calendar.short')}
+            fullLabel={t('calendar.add')}
+            onPress={() => handleAdd(false)}
+          />
+        </View>
+      </View>
+      {isSharing && <PosterShare plan={plan} onDone={handleShared} />}
+    </View>
+  );
+}

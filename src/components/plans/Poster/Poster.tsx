@@ -1,0 +1,59 @@
+import { formatMinutes, isSampleCinema } from '@cinema/showtimes';
+import { Fragment, type ReactElement, type Ref } from 'react';
+import { type LayoutChangeEvent, Text, type TextStyle, View } from 'react-native';
+
+import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/lib/models';
+import { listStops } from '@/utils/plans';
+
+import { createPosterStyles } from './posterStyles';
+
+type PosterProps = {
+  plan: Plan;
+  width: number;
+  ref: Ref<View>;
+  onLayout: (event: LayoutChangeEvent) => void;
+};
+
+function renderText(style: TextStyle, text: string): ReactElement {
+  return (
+    <Text allowFontScaling={false} style={style}>
+      {text}
+    </Text>
+  );
+}
+
+/** The plan's schedule as a picture: no ad, no buttons, and no seats, which would be out of date. */
+export function Poster({ plan, width, ref, onLayout }: PosterProps): ReactElement {
+  const wording = useWording();
+  const { t } = wording;
+  const styles = createPosterStyles(width);
+
+  return (
+    <View ref={ref} testID="poster" collapsable={false} style={styles.page} onLayout={onLayout}>
+      {renderText(styles.heading, wording.date(plan.date, 'full'))}
+      {renderText(styles.note, wording.cinema(plan.cinema))}
+      {renderText(styles.note, wording.summary(plan))}
+      <View style={styles.card}>
+        {listStops(plan).map(({ showing, start, end, color, gapAfter }) => (
+          <Fragment key={showing.id}>
+            <View style={styles.row}>
+              <View style={styles.times}>
+                {renderText(styles.start, formatMinutes(start))}
+                {renderText(styles.end, formatMinutes(end))}
+              </View>
+              <View style={[styles.bar, { backgroundColor: color }]} />
+              <View style={styles.film}>
+                {renderText(styles.title, wording.title(showing))}
+                {renderText(styles.note, wording.hall(showing))}
+              </View>
+            </View>
+            {gapAfter !== null && renderText(styles.gap, t('plan.gap', { minutes: gapAfter }))}
+          </Fragment>
+        ))}
+      </View>
+      {isSampleCinema(plan.cinema) && renderText(styles.footer, t('common.sampleNotice'))}
+      {renderText(styles.footer, t('plan.notATicket'))}
+    </View>
+  );
+}

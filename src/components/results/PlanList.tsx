@@ -1,0 +1,93 @@
+import { type Combination, MAX_RESULTS } from '@cinema/planner';
+import { type Cinema, isSampleCinema } from '@cinema/showtimes';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import type { Results } from '@/atoms/results';
+import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshot';
+import { useWording } from '@/hooks/useWording';
+import type { Plan } from '@/lib/models';
+import { joinShowingIds } from '@/utils/plans';
+
+import { PlanCard } from '../plans/PlanCard/PlanCard';
+import { AppText } from '../text/AppText';
+import { LiveText } from '../text/LiveText';
+import { NoPlans } from './NoPlans';
+import { ShortCountSwitch } from './ShortCountSwitch';
+import { SnapshotNotices } from './SnapshotNotices';
+
+const NO_ANCHORING = { disabled: true };
+
+type PlanListProps = {
+  cinema: Cinema;
+  results: Results | null;
+  chosenKey: string | null;
+  margin: number;
+  toolbar: ReactNode;
+  onOpen: (plan: Plan) => void;
+};
+
+export const PlanList = memo(function PlanList({
+  cinema,
+  results,
+  chosenKey,
+  margin,
+  toolbar,
+  onOpen,
+}: PlanListProps): ReactElement {
+  const { t } = useWording();
+  const isLoading = useAtomValue(dayLoadAtom)?.isLoading ?? false;
+  const loadDay = useSetAtom(loadDayAtom);
+  const list = useRef<FlashListRef<Combination>>(null);
+
+  const count = results?.combinations.length ?? 0;
+  const status = results?.capped
+    ? t('results.capped', { limit: MAX_RESULTS })
+    : t('results.count', { count });
+
+  // A change of tuning goes back to the best plan; the clock and a refetch leave the scroll alone.
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [results?.tuning]);
+
+  return (
+    <FlashList
+      ref={list}
+      testID="plan-list"
+      data={results?.combinations}
+      renderItem={({ item }) =>
+        results && (
+          <PlanCard
+            combination={item}
+            makePlan={results.makePlan}
+            axis={results.axis}
+            isChosen={joinShowingIds(item.showingIds) === chosenKey}
+            onOpen={onOpen}
+          />
+        )
+      }
+      ListHeaderComponent={
+        <View className="gap-2 pb-2 pt-1">
+          {toolbar}
+          <SnapshotNotices cinema={cinema} />
+          {results && <ShortCountSwitch />}
+          {count > 0 && (
+            <AppText variant="note" tone="secondary">
+              <LiveText testID="result-count" variant="note" tone="secondary">
+                {status}
+              </LiveText>{' '}
+              {t(isSampleCinema(cinema) ? 'common.sampleNotice' : 'results.mayChange')}
+            </AppText>
+          )}
+        </View>
+      }
+      ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
+      contentContainerStyle={{ paddingHorizontal: margin }}
+      maintainVisibleContentPosition={NO_ANCHORING}
+      refreshing={isLoading && results !== null}
+      onRefresh={() => loadDay('refresh')}
+    />
+  );
+});

@@ -1,0 +1,51 @@
+import type { Cinema } from '@cinema/showtimes';
+import { useAtomValue } from 'jotai';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { chosenPlanAtom } from '@/atoms/chosenPlan';
+import { resultsAtom } from '@/atoms/results';
+import { useWindowShape } from '@/hooks/useWindowShape';
+import { MARGIN } from '@/lib/layout';
+import type { Plan } from '@/lib/models';
+import { toPlanKey } from '@/utils/plans';
+
+import { DetailPane } from './DetailPane';
+import { PlanList } from './PlanList';
+import { Toolbar } from './Toolbar/Toolbar';
+
+type ResultsBodyProps = { cinema: Cinema; onOpenPlan: (plan: Plan) => void; onOpenFilms: () => void };
+
+export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProps): ReactElement {
+  const { isWide, isShort } = useWindowShape();
+  const chosenPlan = useAtomValue(chosenPlanAtom);
+
+  // The tapped control paints first, and rapid taps skip the lists in between.
+  const results = useDeferredValue(useAtomValue(resultsAtom));
+
+  const toolbar = useMemo(() => <Toolbar onOpenFilms={onOpenFilms} />, [onOpenFilms]);
+  const bestPlan = useMemo(
+    () => results?.combinations[0] && results.makePlan(results.combinations[0]),
+    [results],
+  );
+  const shownPlan = isWide ? (chosenPlan ?? bestPlan) : null;
+
+  // The list keeps its place in the tree, so folding keeps its scroll position.
+  return (
+    <View className={`flex-1 ${isWide ? 'flex-row gap-2 px-2' : 'flex-col gap-0 px-0'}`}>
+      {isWide && <ScrollView className="w-[21%] max-w-[14rem] shrink-0 grow-0 pt-1">{toolbar}</ScrollView>}
+      {!isWide && !isShort && <View className="px-4">{toolbar}</View>}
+      <View className="flex-[8]">
+        <PlanList
+          cinema={cinema}
+          results={results}
+          chosenKey={shownPlan ? toPlanKey(shownPlan) : null}
+          margin={isWide ? 0 : MARGIN}
+          toolbar={!isWide && isShort ? toolbar : null}
+          onOpen={onOpenPlan}
+        />
+      </View>
+      {shownPlan && <DetailPane plan={shownPlan} />}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Cinema } from '@cinema/showtimes';
+import { useAtomValue, useSetAtom } from 'jotai';
+import { memo, type ReactElement } from 'react';
+
+import { todayAtom } from '@/atoms/clock';
+import { dateAtom } from '@/atoms/plannerState';
+import { dayLoadAtom, loadDayAtom, snapshotAtom } from '@/atoms/snapshot';
+import { useWording } from '@/hooks/useWording';
+import { joinFacts } from '@/utils/wording';
+
+import { RoundButton } from '../buttons/RoundButton';
+import { TitleBar } from '../layout/TitleBar';
+
+type ResultsTitleBarProps = { cinema: Cinema; onBack: () => void };
+
+export const ResultsTitleBar = memo(function ResultsTitleBar({
+  cinema,
+  onBack,
+}: ResultsTitleBarProps): ReactElement {
+  const wording = useWording();
+  const date = useAtomValue(dateAtom);
+  const today = useAtomValue(todayAtom);
+  const snapshot = useAtomValue(snapshotAtom);
+  const isLoading = useAtomValue(dayLoadAtom)?.isLoading;
+  const loadDay = useSetAtom(loadDayAtom);
+
+  const { t } = wording;
+  const fetched = snapshot && t('results.fetched', { time: wording.instant(snapshot.fetchedAt, today) });
+
+  return (
+    <TitleBar
+      title={wording.date(date, 'long')}
+      subtitle={joinFacts(wording.cinema(cinema), fetched)}
+      action={
+        <RoundButton
+          glyph="refresh"
+          label={t('results.refresh')}
+          aria-busy={isLoading}
+          disabled={isLoading}
+          onPress={() => loadDay('refresh')}
+        />
+      }
+      onBack={onBack}
+    />
+  );
+});

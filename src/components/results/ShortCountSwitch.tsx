@@ -1,0 +1,33 @@
+import { useAtom } from 'jotai';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { tuningAtom } from '@/atoms/tuning';
+import { useWording } from '@/hooks/useWording';
+import { getShortCount } from '@/utils/tuning';
+
+import { SwitchRow } from '../forms/SwitchRow';
+import { AppText } from '../text/AppText';
+
+/** "2" alone finds only pairs that end the day; this offers the afternoon pair too. */
+export function ShortCountSwitch(): ReactElement | null {
+  const { t } = useWording();
+  const [tuning, setTuning] = useAtom(tuningAtom);
+  const films = getShortCount(tuning);
+  if (films === null) return null;
+
+  const { view } = tuning;
+
+  return (
+    <View className="rounded-group border border-accent bg-tint pt-2.5">
+      <AppText variant="note" className="-mb-1.5 px-4 font-semibold">
+        {t(view.showAllOfCount ? 'results.mayHaveRoom' : 'results.noRoom')}
+      </AppText>
+      <SwitchRow
+        label={t('results.showAll', { films })}
+        isOn={view.showAllOfCount}
+        onChange={(showAllOfCount) => setTuning({ ...tuning, view: { ...view, showAllOfCount } })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Cinema } from '@cinema/showtimes';
+import { useAtomValue } from 'jotai';
+import { memo, type ReactElement } from 'react';
+
+import { todayAtom } from '@/atoms/clock';
+import { plannerStateAtom } from '@/atoms/plannerState';
+import { dayLoadAtom, isStaleAtom, snapshotAtom } from '@/atoms/snapshot';
+import { useWording } from '@/hooks/useWording';
+import { isDayPassOn } from '@/utils/tuning';
+
+import { Notice } from '../feedback/Notice';
+import { FailureActions } from './FailureActions';
+
+type SnapshotNoticesProps = { cinema: Cinema };
+
+export const SnapshotNotices = memo(function SnapshotNotices({
+  cinema,
+}: SnapshotNoticesProps): ReactElement | null {
+  const wording = useWording();
+  const snapshot = useAtomValue(snapshotAtom);
+  const failure = useAtomValue(dayLoadAtom)?.failure;
+  const isStale = useAtomValue(isStaleAtom);
+  const today = useAtomValue(todayAtom);
+  const state = useAtomValue(plannerStateAtom);
+  if (!snapshot) return null;
+
+  const { t } = wording;
+  const chain = wording.chain(cinema.chain);
+  const hasUnknownPass = (): boolean =>
+    snapshot.showings.some(({ dayPassEligible }) => dayPassEligible === null);
+
+  return (
+    <>
+      {failure && (
+        <Notice isWarning message={t(`failures.${failure}`, { chain })}>
+          <FailureActions chain={cinema.chain} />
+        </Notice>
+      )}
+      {isStale && (
+        <Notice message={t('results.stale', { time: wording.instant(snapshot.fetchedAt, today) })} />
+      )}
+      {snapshot.status === 'partial' && <Notice message={t('results.partial', { chain })} />}
+      {isDayPassOn(state) && (
+        <Notice message={t(hasUnknownPass() ? 'results.passUnknown' : 'results.passOnly', { chain })} />
+      )}
+    </>
+  );
+});

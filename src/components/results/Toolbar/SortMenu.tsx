@@ -1,0 +1,89 @@
+import { type Sort, SORTS } from '@cinema/planner';
+import { type ReactElement, useRef, useState } from 'react';
+import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { useWording } from '@/hooks/useWording';
+import { MARGIN } from '@/lib/layout';
+
+import { Chip } from '../../buttons/Chip';
+import { Group } from '../../forms/Group';
+import { Row } from '../../forms/Row';
+import { Theme } from '../../layout/Theme';
+import { Glyph } from '../../text/Glyph';
+
+type SortMenuProps = { sort: Sort; className?: string; onChange: (sort: Sort) => void };
+
+export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactElement {
+  const { t } = useWording();
+  const window = useWindowDimensions();
+  const chip = useRef<View>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [corner, setCorner] = useState({ left: MARGIN, top: window.height / 5 });
+
+  const name = t(`results.sorts.${sort}`);
+  const room = {
+    maxWidth: window.width - corner.left - MARGIN,
+    maxHeight: window.height - corner.top - MARGIN,
+  };
+
+  function handleOpen(): void {
+    chip.current?.measureInWindow((left, top, _width, height) => setCorner({ left, top: top + height }));
+    setIsOpen(true);
+  }
+
+  function handleChoose(option: Sort): void {
+    setIsOpen(false);
+    onChange(option);
+  }
+
+  return (
+    <>
+      <Chip
+        ref={chip}
+        label={name}
+        aria-label={t('results.sortBy', { sort: name })}
+        aria-expanded={isOpen}
+        leading={<Glyph name="swap-vertical" size={16} />}
+        className={className}
+        onPress={handleOpen}
+      />
+      {isOpen && (
+        <Modal
+          transparent
+          aria-label={t('results.sortBy', { sort: name })}
+          supportedOrientations={['portrait', 'landscape']}
+          onRequestClose={() => setIsOpen(false)}
+        >
+          <Theme>
+            <ScrollView
+              className="absolute z-10 w-[14rem] rounded-group border-[0.5px] border-hairline"
+              style={[corner, room]}
+            >
+              <View role="radiogroup">
+                <Group>
+                  {SORTS.map((option) => (
+                    <Row
+                      key={option}
+                      role="radio"
+                      aria-checked={option === sort}
+                      label={t(`results.sorts.${option}`)}
+                      onPress={() => handleChoose(option)}
+                    >
+                      {option === sort && <Glyph name="checkmark" tone="accent" />}
+                    </Row>
+                  ))}
+                </Group>
+              </View>
+            </ScrollView>
+            <Pressable
+              role="button"
+              aria-label={t('common.close')}
+              className="absolute inset-0 bg-[#00000040]"
+              onPress={() => setIsOpen(false)}
+            />
+          </Theme>
+        </Modal>
+      )}
+    </>
+  );
+}

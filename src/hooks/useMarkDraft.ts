@@ -1,0 +1,43 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { useCallback, useState } from 'react';
+
+import { cinemaAtom } from '@/atoms/plannerState';
+import { filmMarksAtom } from '@/atoms/tuning';
+import type { Film, FilmFilter } from '@/lib/models';
+
+type Mode = FilmFilter['mode'] | 'neutral';
+
+type MarkDraft = {
+  appliedMarks: FilmFilter[];
+  getMode: (film: Film) => Mode;
+  setMode: (film: Film, mode: Mode) => void;
+  clear: () => void;
+
+  /** Returns whether the marks were stored. */
+  apply: () => boolean;
+};
+
+/** The film marks as edited in the sheet; they take effect together. */
+export function useMarkDraft(): MarkDraft {
+  const chain = useAtomValue(cinemaAtom)?.chain;
+  const [appliedMarks, applyMarks] = useAtom(filmMarksAtom);
+  const [draft, setDraft] = useState(appliedMarks);
+
+  const setMode = useCallback(
+    ({ filmId, filmTitle, filmTitleEn }: Film, mode: Mode) => {
+      const updatedAt = new Date().toISOString();
+      const added =
+        chain && mode !== 'neutral' ? [{ chain, filmId, filmTitle, filmTitleEn, mode, updatedAt }] : [];
+      setDraft((marks) => [...marks.filter((mark) => mark.filmId !== filmId), ...added]);
+    },
+    [chain],
+  );
+
+  return {
+    appliedMarks,
+    getMode: (film) => draft.find(({ filmId }) => filmId === film.filmId)?.mode ?? 'neutral',
+    setMode,
+    clear: () => setDraft([]),
+    apply: () => applyMarks(draft),
+  };
+}

@@ -1,0 +1,23 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+import { ko } from './ko';
+
+declare module 'i18next' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only interfaces merge
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en }, ko: { translation: ko } },
+  initAsync: false,
+
+  // React draws strings as text, so escaping would show as entities.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,3 @@
+export function download(dataUrl: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href: dataUrl, download: fileName }).click();
+}

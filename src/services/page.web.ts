@@ -1,0 +1,7 @@
+import './page.css';
+
+import type { Language } from '@/lib/models';
+
+export function setPageLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}

@@ -1,0 +1,13 @@
+import type { View } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+
+import { type Size, toImagePixels } from '@/utils/imageSize';
+
+import { download } from './download.web';
+
+export async function shareView(view: View, size: Size, name: string): Promise<void> {
+  download(
+    await captureRef(view, { format: 'png', result: 'data-uri', ...toImagePixels(size) }),
+    `${name}.png`,
+  );
+}

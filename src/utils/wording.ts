@@ -1,0 +1,89 @@
+import {
+  type Chain,
+  CHAIN_NAMES,
+  type Cinema,
+  formatMinutes,
+  getMinutesInto,
+  getSeoulDate,
+  isSampleCinema,
+  parseSeoulTime,
+  REGIONS,
+  type Showing,
+} from '@cinema/showtimes';
+import type { TFunction } from 'i18next';
+
+import type { Film, Language, Plan } from '@/lib/models';
+
+/** How the app's records read in one language. */
+export type Wording = {
+  t: TFunction;
+  chain: (chain: Chain) => string;
+  region: (region: string) => string;
+  branch: (cinema: Cinema) => string;
+
+  /** Chain and branch, and the sample label where it applies. */
+  cinema: (cinema: Cinema) => string;
+  title: (film: Film) => string;
+  format: (format: string) => string;
+
+  /** Format and screen. */
+  hall: (showing: Showing) => string;
+  seats: (showing: Showing) => string;
+  summary: (plan: Plan) => string;
+  date: (date: string, style: 'long' | 'short' | 'full') => string;
+
+  /** Seoul time, with its date unless that is `today`. */
+  instant: (instant: string, today?: string) => string;
+};
+
+export function joinFacts(...facts: (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+export function createWording(t: TFunction, language: Language): Wording {
+  const pickName = (korean: string, english?: string): string => (language === 'en' && english) || korean;
+  const tags = { 자막: t('plan.subtitled'), 더빙: t('plan.dubbed') };
+
+  const wording: Wording = {
+    t,
+    chain: (chain) => CHAIN_NAMES[chain][language],
+    region: (region) => REGIONS.find(({ ko }) => ko === region)?.[language] ?? region,
+    branch: ({ name, nameEn }) => pickName(name, nameEn),
+    cinema: (cinema) =>
+      joinFacts(
+        `${wording.chain(cinema.chain)} ${wording.branch(cinema)}`,
+        isSampleCinema(cinema) && t('common.sample'),
+      ),
+    title: ({ filmTitle, filmTitleEn }) => pickName(filmTitle, filmTitleEn),
+    format: (format) => format.replace(/자막|더빙/g, (tag) => tags[tag as keyof typeof tags]),
+    hall({ format, screen }) {
+      const number = /^(\d+)관?$/.exec(screen)?.[1];
+      return joinFacts(wording.format(format), number ? t('plan.screen', { number }) : screen);
+    },
+    seats({ soldOut, seatsLeft }) {
+      if (soldOut) return t('plan.soldOut');
+      return seatsLeft === null ? t('plan.seatsUnknown') : t('plan.seats', { count: seatsLeft });
+    },
+    summary: ({ showings, totalWaitMin }) =>
+      t('plan.summary', { films: showings.length, minutes: totalWaitMin }),
+
+    // The names come from the translations, since Hermes has only part of Intl.
+    date(date, style) {
+      const { year, month, day, weekday } = parseSeoulTime(date);
+      return t(`dates.${style}`, {
+        year,
+        day,
+        month: t('dates.months', { returnObjects: true })[month - 1],
+        shortMonth: t('dates.shortMonths', { returnObjects: true })[month - 1],
+        weekday: t('dates.weekdays', { returnObjects: true })[weekday - 1],
+        shortWeekday: t('dates.shortWeekdays', { returnObjects: true })[weekday - 1],
+      });
+    },
+    instant(instant, today) {
+      const date = getSeoulDate(Date.parse(instant));
+      const time = formatMinutes(Math.floor(getMinutesInto(date, Date.parse(instant))));
+      return date === today ? time : `${wording.date(date, 'short')} ${time}`;
+    },
+  };
+  return wording;
+}
