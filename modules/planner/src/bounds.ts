@@ -1,27 +1,16 @@
 import type { Problem, Step } from './problem';
-
-/** What the bounds know of a plan so far: how many films it has, and which tracked films are among them. */
-export type Stage = {
-  /** The stage that one more film leads to, by that film's `track`. */
-  next: Stage[];
-
-  /** The plan is complete if the first step that could follow it has this index or a later one. */
-  completeFrom: number;
-  costOfMissingFilms: number;
-
-  /** By step index: the least cost to finish by taking that step next, and by taking it or any later one. */
-  leastVia: Float64Array;
-  leastFrom: Float64Array;
-};
+import { fillCostTable, makeCostTable, type Stage } from './stage';
 
 export type Bounds = {
+  /** The stage of a plan with no films yet. */
   start: Stage;
 
-  /** By film: its place among the tracked films. All other films share the place after the last. */
+  /** By film: its place among the tracked films. All other films share the track after the last. */
   tracks: Uint8Array;
+  stageCount: number;
 };
 
-/** By film count: no plan that long can be followed by a step before this index. */
+/** By film count: no step before this index can follow a plan that long. */
 function listFirstReachable(steps: readonly Step[], mostFilms: number): number[] {
   const firstReachable = [0];
   for (let count = 0; count < mostFilms; count++) {
@@ -32,73 +21,60 @@ function listFirstReachable(steps: readonly Step[], mostFilms: number): number[]
   return firstReachable;
 }
 
-function fillCosts(stage: Stage, steps: Step[], tracks: Uint8Array, from: number, isFirst: boolean): void {
-  const { next, leastVia, leastFrom } = stage;
-  let least = Infinity;
-  leastVia[steps.length] = least;
-  leastFrom[steps.length] = least;
-  for (let i = steps.length - 1; i >= from; i--) {
-    const step = steps[i]!;
-    const after = next[tracks[step.film]!]!;
-    let cost = isFirst ? step.costAsFirst + step.cost : step.cost;
-    if (step.followFrom >= after.completeFrom) cost += step.costAsLast + after.costOfMissingFilms;
-    else cost += after.leastFrom[step.followFrom]!;
-    if (cost < least) least = cost;
-    leastVia[i] = cost;
-    leastFrom[i] = least;
-  }
+function makeDeadEnd(stepCount: number): Stage {
+  const { leastVia, leastFrom, nextCheaper } = makeCostTable(stepCount);
+  leastFrom.fill(Infinity);
+  return { leastVia, leastFrom, nextCheaper, next: [], completeFrom: Infinity, costOfMissingFilms: 0 };
 }
 
-/** Works out, from the end of the day backwards, the least that finishing a plan can cost. */
+/**
+ * Works out the least that finishing a plan can cost, under every rule but one: a film that is not tracked
+ * may repeat. `trackedFilms` opens with the must films; `seen` is a bit mask over it.
+ */
 export function computeBounds(problem: Problem, trackedFilms: readonly number[]): Bounds {
   const { steps, mustFilms, lastChances, fewestFilms, mostFilms, maxFilms, perMissingFilm } = problem;
   const tracks = new Uint8Array(problem.filmsInDay).fill(trackedFilms.length);
   trackedFilms.forEach((film, track) => (tracks[film] = track));
   const firstReachable = listFirstReachable(steps, mostFilms);
-  const never = new Float64Array(steps.length + 1).fill(Infinity);
-  const deadEnd: Stage = {
-    next: [],
-    completeFrom: Infinity,
-    costOfMissingFilms: 0,
-    leastVia: never,
-    leastFrom: never,
-  };
+  const deadEnd = makeDeadEnd(steps.length);
   const stages = new Map<number, Stage>();
 
-  function findCompleteFrom(count: number, seen: number): number {
+  function findCompleteFrom(count: number, seen: number, mustsLeft: number): number {
+    if (count < fewestFilms || mustsLeft > 0) return Infinity;
     if (count === maxFilms) return 0;
-    const latestUnseen = lastChances.find(({ film }) => !(seen & (1 << tracks[film]!)));
-    return latestUnseen ? latestUnseen.index + 1 : 0;
+    for (const { film, index } of lastChances) if (!(seen & (1 << tracks[film]!))) return index + 1;
+    return 0;
   }
 
   function makeStage(count: number, seen: number, mustsLeft: number): Stage {
-    const canEnd = count >= fewestFilms && mustsLeft === 0;
     const isFull = count === mostFilms;
-    const stage: Stage = {
-      next: [],
-      completeFrom: canEnd ? findCompleteFrom(count, seen) : Infinity,
-      costOfMissingFilms: (maxFilms - count) * perMissingFilm,
-      leastVia: isFull ? never : new Float64Array(steps.length + 1),
-      leastFrom: isFull ? never : new Float64Array(steps.length + 1),
-    };
+    const { leastVia, leastFrom, nextCheaper } = isFull ? deadEnd : makeCostTable(steps.length);
+    const next: Stage[] = [];
+    const completeFrom = findCompleteFrom(count, seen, mustsLeft);
+    const costOfMissingFilms = (maxFilms - count) * perMissingFilm;
+    const stage = { leastVia, leastFrom, nextCheaper, next, completeFrom, costOfMissingFilms };
     if (isFull) return stage;
+
     for (let track = 0; track < trackedFilms.length; track++) {
       const bit = 1 << track;
-      const left = track < mustFilms.length ? mustsLeft - 1 : mustsLeft;
-      stage.next[track] = seen & bit ? deadEnd : reachStage(count + 1, seen | bit, left);
+      const mustsAfter = track < mustFilms.length ? mustsLeft - 1 : mustsLeft;
+      next[track] = seen & bit ? deadEnd : reachStage(count + 1, seen | bit, mustsAfter);
     }
-    stage.next[trackedFilms.length] = reachStage(count + 1, seen, mustsLeft);
-    fillCosts(stage, steps, tracks, firstReachable[count]!, count === 0);
+    next[trackedFilms.length] = reachStage(count + 1, seen, mustsLeft);
+    fillCostTable(stage, steps, tracks, firstReachable[count]!, count === 0);
     return stage;
   }
 
   function reachStage(count: number, seen: number, mustsLeft: number): Stage {
     if (count + mustsLeft > mostFilms) return deadEnd;
-    const key = seen * (maxFilms + 1) + count;
+
+    // Plans of `maxFilms` films are complete whatever they hold, so they share a stage.
+    const key = count === maxFilms ? count : seen * (maxFilms + 1) + count;
     let stage = stages.get(key);
     if (!stage) stages.set(key, (stage = makeStage(count, seen, mustsLeft)));
     return stage;
   }
 
-  return { start: reachStage(0, 0, mustFilms.length), tracks };
+  const start = reachStage(0, 0, mustFilms.length);
+  return { start, tracks, stageCount: stages.size };
 }

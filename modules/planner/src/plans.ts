@@ -1,17 +1,10 @@
 import { listAllowed } from './allowed';
-import { computeBounds } from './bounds';
 import { findConflict } from './conflict';
-import type { Day, Slot } from './day';
+import type { Day } from './day';
 import { makeProblem } from './problem';
-import { chooseTrackedFilms } from './tracked';
+import { search } from './search';
 import { type Combination, MAX_RESULTS, type PlanQuery, type PlanResult } from './types';
-import { type Trail, walkBestPlans } from './walk';
-
-function search(day: Day, allowed: readonly Slot[], query: PlanQuery, wanted: number): Trail[] {
-  const problem = makeProblem(day, allowed, query);
-  if (!problem) return [];
-  return walkBestPlans(problem, computeBounds(problem, chooseTrackedFilms(problem)), wanted);
-}
+import type { Trail } from './walk';
 
 function toCombination(trail: Trail): Combination {
   let filmCount = 1;
@@ -37,9 +30,10 @@ function toCombination(trail: Trail): Combination {
 /** The best `MAX_RESULTS` plans for the query's sort and filters, or the must films that rule all plans out. */
 export function findPlans(day: Day, query: PlanQuery): PlanResult {
   const allowed = listAllowed(day, query);
+  const problem = makeProblem(day, allowed, query);
 
   // One plan beyond the cap is what proves that the cap was reached.
-  const best = search(day, allowed, query, MAX_RESULTS + 1);
+  const best = problem ? search(problem, MAX_RESULTS + 1) : [];
   return {
     combinations: best.slice(0, MAX_RESULTS).map(toCombination),
     capped: best.length > MAX_RESULTS,
@@ -49,5 +43,6 @@ export function findPlans(day: Day, query: PlanQuery): PlanResult {
 
 /** Whether `findPlans` would list anything. */
 export function hasPlans(day: Day, query: PlanQuery): boolean {
-  return search(day, listAllowed(day, query), query, 1).length > 0;
+  const problem = makeProblem(day, listAllowed(day, query), query);
+  return problem !== null && search(problem, 1).length > 0;
 }
