@@ -24,7 +24,6 @@ const SHEET_OPTIONS: StackNavigationOptions = {
   gestureEnabled: true,
   cardOverlayEnabled: true,
   cardStyle: { flex: 1, backgroundColor: 'transparent' },
-  detachPreviousScreen: false,
 };
 
 /** After a crash, the address still names the screen that crashed: `startsAtHome` ignores it. */

@@ -1,7 +1,16 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
-export function useStackOptions(): StackNavigationOptions {
+const OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+
   // Without the flex, a long screen grows the web page instead of scrolling.
-  return { headerShown: false, cardStyle: { flex: 1 }, ...(useReducedMotion() && { animation: 'none' }) };
+  cardStyle: { flex: 1 },
+
+  // In a detached screen every card measures zero, and FlashList would render all 500.
+  detachPreviousScreen: false,
+};
+
+export function useStackOptions(): StackNavigationOptions {
+  return useReducedMotion() ? { ...OPTIONS, animation: 'none' } : OPTIONS;
 }

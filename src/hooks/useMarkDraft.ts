@@ -5,12 +5,12 @@ import { cinemaAtom } from '@/atoms/plannerState';
 import { filmMarksAtom } from '@/atoms/tuning';
 import type { Film, FilmFilter } from '@/lib/models';
 
-type Mode = FilmFilter['mode'] | 'neutral';
+export type MarkMode = FilmFilter['mode'] | 'neutral';
 
 type MarkDraft = {
   appliedMarks: FilmFilter[];
-  getMode: (film: Film) => Mode;
-  setMode: (film: Film, mode: Mode) => void;
+  getMode: (film: Film) => MarkMode;
+  setMode: (film: Film, mode: MarkMode) => void;
   clear: () => void;
 
   /** Returns whether the marks were stored. */
@@ -24,7 +24,7 @@ export function useMarkDraft(): MarkDraft {
   const [draft, setDraft] = useState(appliedMarks);
 
   const setMode = useCallback(
-    ({ filmId, filmTitle, filmTitleEn }: Film, mode: Mode) => {
+    ({ filmId, filmTitle, filmTitleEn }: Film, mode: MarkMode) => {
       const updatedAt = new Date().toISOString();
       const added =
         chain && mode !== 'neutral' ? [{ chain, filmId, filmTitle, filmTitleEn, mode, updatedAt }] : [];

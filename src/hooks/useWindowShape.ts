@@ -15,7 +15,7 @@ export function useWindowShape(): WindowShape {
   return {
     isWide: width >= WIDE_WIDTH * Math.max(1, textScale / TEXT_SLACK),
     isNarrow: width < NARROW_WIDTH * textScale,
-    isShort: height < SHORT_HEIGHT * Math.max(1.05, textScale),
+    isShort: height < SHORT_HEIGHT * textScale,
     hasLargeText: textScale > TEXT_SLACK,
   };
 }

@@ -55,5 +55,6 @@ export type Palette = typeof PALETTES.light;
 export type ColorToken = keyof Palette;
 
 export function getFilmColor(colorIndex: number): string {
-  return FILM_COLORS[colorIndex % FILM_COLORS.length]!;
+  // Past the list, steps of the golden angle keep hues apart.
+  return FILM_COLORS[colorIndex] ?? `hsl(${Math.round(colorIndex * 137.5) % 360}, 45%, 62%)`;
 }

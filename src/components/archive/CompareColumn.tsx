@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
+import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { formatSpan, listStops, type Span } from '@/utils/plans';
@@ -17,6 +18,7 @@ type CompareColumnProps = { plan: Plan; axis: Span; pointsPerMinute: number };
 
 export function CompareColumn({ plan, axis, pointsPerMinute }: CompareColumnProps): ReactElement {
   const wording = useWording();
+  const palette = usePalette();
   const bars = listStops(plan).map((stop) => ({
     stop,
     top: (stop.start - axis.start) * pointsPerMinute,
@@ -34,6 +36,7 @@ export function CompareColumn({ plan, axis, pointsPerMinute }: CompareColumnProp
       <Svg width="100%" height={(axis.end - axis.start) * pointsPerMinute}>
         {bars.map(({ stop, top, height }) => (
           <G key={stop.showing.id} fill={stop.color}>
+            <Rect y={top} width="100%" height={height} rx={6} fill={palette.card} />
             <Rect y={top} width="100%" height={height} rx={6} opacity={0.22} />
             <Rect y={top} width={4} height={height} rx={2} />
           </G>

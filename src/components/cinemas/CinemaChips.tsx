@@ -1,10 +1,11 @@
 import { useAtom, useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { myCinemasAtom } from '@/atoms/favourites';
 import { plannerStateAtom } from '@/atoms/plannerState';
 import { useWording } from '@/hooks/useWording';
+import { MARGIN } from '@/lib/layout';
 
 import { Chip } from '../buttons/Chip';
 import { ChainBadge } from './ChainBadge';
@@ -13,14 +14,28 @@ export function CinemaChips(): ReactElement | null {
   const wording = useWording();
   const cinemas = useAtomValue(myCinemasAtom);
   const [state, updateState] = useAtom(plannerStateAtom);
+  const row = useRef<ScrollView>(null);
+  const [lefts, setLefts] = useState<Record<string, number>>({});
+
+  // The current cinema's chip comes into view, with the end of the one before it.
+  const currentLeft = state.cinema ? lefts[state.cinema.id] : undefined;
+  useEffect(() => {
+    if (currentLeft !== undefined)
+      row.current?.scrollTo({ x: Math.max(0, currentLeft - 4 * MARGIN), animated: false });
+  }, [currentLeft]);
+
   if (cinemas.length === 0) return null;
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -my-1 grow-0">
+    <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -my-1 grow-0">
       <View role="radiogroup" aria-label={wording.t('search.myCinemas')} className="flex-row gap-2 px-4">
-        {cinemas.map((cinema) => (
+        {cinemas.map((cinema, index) => (
           <Chip
-            key={cinema.id}
+            // A browser reports no layout for a chip that has only moved.
+            key={`${index} ${cinema.id}`}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLefts((known) => ({ ...known, [cinema.id]: layout.x }))
+            }
             role="radio"
             aria-label={wording.cinema(cinema)}
             label={wording.branch(cinema)}

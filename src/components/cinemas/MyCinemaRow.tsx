@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { moveFavouriteAtom, toggleFavouriteAtom } from '@/atoms/favourites';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 
 import { GlyphButton } from '../buttons/GlyphButton';
@@ -13,6 +14,7 @@ type MyCinemaRowProps = { cinema: Cinema; isFirst: boolean; isLast: boolean };
 
 export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): ReactElement {
   const wording = useWording();
+  const textScale = useTextScale();
   const moveFavourite = useSetAtom(moveFavouriteAtom);
   const toggleFavourite = useSetAtom(toggleFavouriteAtom);
 
@@ -21,7 +23,7 @@ export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): Reac
 
   return (
     <View className="min-h-row flex-row flex-wrap content-center items-center justify-end pl-4 pr-1">
-      <View className="shrink grow basis-[7rem] py-2">
+      <View className="shrink grow py-2" style={{ flexBasis: 112 * textScale }}>
         <CinemaName cinema={cinema} />
       </View>
       <View className="flex-row">

@@ -19,7 +19,7 @@ export function EmptyState({ message, glyph, children }: EmptyStateProps): React
       ) : (
         <ActivityIndicator aria-label={message} color={palette.secondary} />
       )}
-      <LiveText tone="secondary" className="max-w-[22rem] text-center">
+      <LiveText tone="secondary" className="max-w-[420px] text-center">
         {message}
       </LiveText>
       {children}

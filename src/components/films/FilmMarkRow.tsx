@@ -1,6 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MarkMode } from '@/hooks/useMarkDraft';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Film } from '@/lib/models';
 import type { FilmOfDay } from '@/utils/films';
@@ -10,8 +12,6 @@ import { Segments } from '../forms/Segments';
 import { AppText } from '../text/AppText';
 
 const MODES = ['neutral', 'must', 'exclude'] as const;
-
-export type MarkMode = (typeof MODES)[number];
 
 type FilmMarkRowProps = {
   film: Film | FilmOfDay;
@@ -25,11 +25,12 @@ export const FilmMarkRow = memo(function FilmMarkRow({
   onChange,
 }: FilmMarkRowProps): ReactElement {
   const wording = useWording();
+  const textScale = useTextScale();
   const { t } = wording;
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 px-4 pb-1.5 pt-2.5">
-      <View className="shrink grow-[9] basis-[16rem]">
+      <View className="shrink grow-[9]" style={{ flexBasis: 272 * textScale }}>
         <AppText
           tone={mode === 'exclude' ? 'secondary' : 'label'}
           className={`font-semibold ${mode === 'exclude' ? 'line-through' : 'no-underline'}`}
@@ -50,7 +51,7 @@ export const FilmMarkRow = memo(function FilmMarkRow({
         options={MODES}
         value={mode}
         getLabel={(option) => t(`films.modes.${option}`)}
-        className="shrink grow basis-[15rem]"
+        className="shrink grow"
         onChange={(next) => onChange(film, next)}
       />
     </View>

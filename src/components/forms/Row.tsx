@@ -1,11 +1,15 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
+
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../text/AppText';
 
 // With large text the control wraps under its label.
 const ROW = 'min-h-row flex-row flex-wrap content-center items-center justify-end gap-x-2 px-4 py-0.5';
+
+const LABEL_WIDTH = 96;
 
 type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked'> & {
   label: string;
@@ -17,7 +21,7 @@ type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked'> &
 export function Row({ label, tone, children, onPress, ...props }: RowProps): ReactElement {
   const content = (
     <>
-      <AppText tone={tone} className="shrink grow basis-[6rem] py-2">
+      <AppText tone={tone} className="shrink grow py-2" style={{ flexBasis: LABEL_WIDTH * useTextScale() }}>
         {label}
       </AppText>
       {children}

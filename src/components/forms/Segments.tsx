@@ -11,6 +11,9 @@ type SegmentsProps<T> = {
   getLabel: (option: T) => string;
   onChange: (option: T) => void;
   className?: string;
+
+  /** Two options to a line, for a narrow column. */
+  isGrid?: boolean;
 };
 
 export function Segments<T extends string>({
@@ -20,6 +23,7 @@ export function Segments<T extends string>({
   getLabel,
   onChange,
   className = '',
+  isGrid,
 }: SegmentsProps<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
@@ -29,7 +33,7 @@ export function Segments<T extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
-          className="grow px-0.5 py-1.5"
+          className={`grow px-0.5 py-1.5 ${isGrid ? 'w-1/2' : ''}`}
           onPress={() => onChange(option)}
         >
           <View

@@ -1,5 +1,6 @@
 import { LAST_MINUTE } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 
@@ -27,21 +28,23 @@ export function TimeField({ label, minutes, onChange }: TimeFieldProps): ReactEl
 
   return (
     <Row label={label}>
-      {parts.map(({ name, value, count, toMinutes }) => (
-        <select
-          key={name}
-          aria-label={name}
-          value={value}
-          className="min-h-11 rounded-[10px] bg-page px-2 font-heavy text-accent"
-          onChange={({ target }) => onChange(toMinutes(Number(target.value)))}
-        >
-          {Array.from({ length: count }, (_, option) => (
-            <option key={option} value={option}>
-              {String(option).padStart(2, '0')}
-            </option>
-          ))}
-        </select>
-      ))}
+      <View className="flex-row gap-1">
+        {parts.map(({ name, value, count, toMinutes }) => (
+          <select
+            key={name}
+            aria-label={name}
+            value={value}
+            className="min-h-11 rounded-[10px] bg-page px-2 font-heavy text-accent"
+            onChange={({ target }) => onChange(toMinutes(Number(target.value)))}
+          >
+            {Array.from({ length: count }, (_, option) => (
+              <option key={option} value={option}>
+                {String(option).padStart(2, '0')}
+              </option>
+            ))}
+          </select>
+        ))}
+      </View>
     </Row>
   );
 }

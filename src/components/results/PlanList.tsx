@@ -38,7 +38,7 @@ export const PlanList = memo(function PlanList({
   onOpen,
 }: PlanListProps): ReactElement {
   const { t } = useWording();
-  const isLoading = useAtomValue(dayLoadAtom)?.isLoading ?? false;
+  const { isLoading = false, failure = null } = useAtomValue(dayLoadAtom) ?? {};
   const loadDay = useSetAtom(loadDayAtom);
   const list = useRef<FlashListRef<Combination>>(null);
 
@@ -47,10 +47,10 @@ export const PlanList = memo(function PlanList({
     ? t('results.capped', { limit: MAX_RESULTS })
     : t('results.count', { count });
 
-  // A change of tuning goes back to the best plan; the clock and a refetch leave the scroll alone.
+  // Tuning goes back to the best plan, and a failure to its notice; the clock leaves the scroll alone.
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [results?.tuning]);
+  }, [results?.tuning, failure]);
 
   return (
     <FlashList

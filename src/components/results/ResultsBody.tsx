@@ -33,7 +33,7 @@ export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProp
   // The list keeps its place in the tree, so folding keeps its scroll position.
   return (
     <View className={`flex-1 ${isWide ? 'flex-row gap-2 px-2' : 'flex-col gap-0 px-0'}`}>
-      {isWide && <ScrollView className="w-[21%] max-w-[14rem] shrink-0 grow-0 pt-1">{toolbar}</ScrollView>}
+      {isWide && <ScrollView className="w-[21%] max-w-[224px] shrink-0 grow-0 pt-1">{toolbar}</ScrollView>}
       {!isWide && !isShort && <View className="px-4">{toolbar}</View>}
       <View className="flex-[8]">
         <PlanList

@@ -11,7 +11,7 @@ export const en = {
     ad: 'Ad',
     sample: 'Sample',
     sampleNotice: 'Sample timetable: these showings are invented.',
-    minutes: '{{minutes}} min',
+    minutes: '{{minutes}}\u00a0min',
     chainSite: 'Open the {{chain}} site',
   },
   chainBadges: { A: 'CGV', B: 'Lotte', C: 'Megabox' },
@@ -88,7 +88,7 @@ export const en = {
   },
   results: {
     refresh: 'Refresh',
-    fetched: 'fetched {{time}}',
+    fetched: 'fetched\u00a0{{time}}',
     loading: 'Loading {{chain}} showtimes…',
     sortBy: 'Sort: {{sort}}',
     sorts: {

@@ -7,32 +7,38 @@ import type { Wording } from '@/utils/wording';
 import { AppText } from '../../text/AppText';
 import { SeatsLabel } from '../SeatsLabel';
 
-type FilmLineProps = { stop: Stop; wording: Wording };
+const TIMES_WIDTH = 82;
 
-// With large text the film wraps under its times.
-export function FilmLine({ stop, wording }: FilmLineProps): ReactElement {
+/** `isStacked` puts the film under its times, for large text. */
+type FilmLineProps = { stop: Stop; wording: Wording; textScale: number; isStacked: boolean };
+
+export function FilmLine({ stop, wording, textScale, isStacked }: FilmLineProps): ReactElement {
   const { showing, color, gapAfter } = stop;
+  const gap = gapAfter !== null && (
+    <AppText variant="caption" tone="secondary">
+      {wording.t('plan.gap', { minutes: gapAfter })}
+    </AppText>
+  );
 
   return (
-    <View testID="film-line" className="flex-row flex-wrap gap-x-2 pl-3">
+    <View className={`gap-x-2 pl-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       <View className="absolute inset-y-0.5 left-0 w-1 rounded-full" style={{ backgroundColor: color }} />
-      <View className="w-[5.125rem]">
+      <View style={{ width: TIMES_WIDTH * textScale }}>
         <AppText variant="smallFigure">{formatSpan(stop)}</AppText>
-        {gapAfter !== null && (
-          <AppText variant="caption" tone="secondary">
-            {wording.t('plan.gap', { minutes: gapAfter })}
-          </AppText>
-        )}
+        {!isStacked && gap}
       </View>
-      <View className="shrink grow basis-[7rem] flex-row flex-wrap content-start items-center justify-between gap-x-2">
-        <AppText variant="control" numberOfLines={2} className="w-full">
+      <View
+        className={`flex-row flex-wrap content-start items-center justify-end gap-x-2 ${isStacked ? '' : 'flex-1'}`}
+      >
+        <AppText variant="control" className="w-full">
           {wording.title(showing)}
         </AppText>
-        <AppText variant="caption" tone="secondary" className="shrink grow basis-[4rem]">
+        <AppText variant="caption" tone="secondary" className="shrink grow">
           {wording.hall(showing)}
         </AppText>
         <SeatsLabel showing={showing} wording={wording} />
       </View>
+      {isStacked && gap}
     </View>
   );
 }

@@ -2,6 +2,8 @@ import type { Combination } from '@cinema/planner';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { formatSpan, listStops, type PlanMaker, type Span, toPlanSpan } from '@/utils/plans';
@@ -29,6 +31,9 @@ export const PlanCard = memo(function PlanCard({
   onOpen,
 }: PlanCardProps): ReactElement {
   const wording = useWording();
+  const textScale = useTextScale();
+  const { hasLargeText } = useWindowShape();
+
   const plan = makePlan(combination);
   const stops = listStops(plan);
 
@@ -49,7 +54,13 @@ export const PlanCard = memo(function PlanCard({
         </View>
         <Timeline stops={stops} axis={axis} />
         {stops.map((stop, index) => (
-          <FilmLine key={index} stop={stop} wording={wording} />
+          <FilmLine
+            key={index}
+            stop={stop}
+            wording={wording}
+            textScale={textScale}
+            isStacked={hasLargeText}
+          />
         ))}
       </Tappable>
       <SaveButton plan={plan} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive';
 import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/calendar';
 import { toastAtom } from '@/atoms/notices';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { copyText } from '@/services/clipboard';
@@ -16,12 +17,13 @@ import { ActionTile } from './ActionTile';
 import { CalendarNotice } from './CalendarNotice';
 
 // Two pairs, so that four tiles wrap to two rows of two.
-const PAIR = 'shrink grow basis-[8.5rem] flex-row gap-2';
+const PAIR_WIDTH = 136;
 
 type PlanActionsProps = { plan: Plan; onDelete?: () => void };
 
 export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement {
   const wording = useWording();
+  const textScale = useTextScale();
   const isSaved = useAtomValue(savedPlanKeysAtom).has(toPlanKey(plan));
   const savePlan = useSetAtom(savePlanAtom);
   const addToCalendar = useSetAtom(addPlanToCalendarAtom);
@@ -30,6 +32,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
   const [problem, setProblem] = useState<CalendarProblem | null>(null);
 
   const { t } = wording;
+  const pair = { className: 'shrink grow flex-row gap-2', style: { flexBasis: PAIR_WIDTH * textScale } };
 
   async function handleCopy(): Promise<void> {
     showToast({ key: (await copyText(createPlanText(plan, wording))) ? 'plan.copied' : 'plan.copyFailed' });
@@ -55,7 +58,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
         />
       )}
       <View className="flex-row flex-wrap gap-2">
-        <View className={PAIR}>
+        <View {...pair}>
           {onDelete ? (
             <ActionTile glyph="trash-outline" label={t('archive.delete')} onPress={onDelete} />
           ) : (
@@ -68,7 +71,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
           )}
           <ActionTile glyph="image-outline" label={t('plan.shareImage')} onPress={() => setIsSharing(true)} />
         </View>
-        <View className={PAIR}>
+        <View {...pair}>
           <ActionTile glyph="copy-outline" label={t('plan.copyText')} onPress={handleCopy} />
           <ActionTile
             glyph="calendar-outline"

@@ -2,6 +2,7 @@ import { formatMinutes } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Stop } from '@/utils/plans';
 import { joinFacts } from '@/utils/wording';
@@ -9,7 +10,7 @@ import { joinFacts } from '@/utils/wording';
 import { AppText } from '../../text/AppText';
 import { SeatsLabel } from '../SeatsLabel';
 
-const TIME_COLUMN = 'w-[3.25rem]';
+const TIME_WIDTH = 52;
 
 type ScheduleStopProps = { stop: Stop };
 
@@ -17,12 +18,14 @@ export function ScheduleStop({
   stop: { showing, start, end, color, gapAfter },
 }: ScheduleStopProps): ReactElement {
   const wording = useWording();
+  const timeColumn = { width: TIME_WIDTH * useTextScale() };
+
   const { t } = wording;
 
   return (
     <>
       <View className="min-h-[68px] flex-row gap-2.5">
-        <View className={`${TIME_COLUMN} justify-between`}>
+        <View className="justify-between" style={timeColumn}>
           <AppText variant="figure" tone="accent">
             {formatMinutes(start)}
           </AppText>
@@ -43,7 +46,7 @@ export function ScheduleStop({
       </View>
       {gapAfter !== null && (
         <View className="flex-row gap-2.5 py-1">
-          <View className={TIME_COLUMN} />
+          <View style={timeColumn} />
           <View className="w-1 items-center justify-evenly">
             {[0, 1, 2].map((dot) => (
               <View key={dot} className="size-[3px] rounded-full bg-secondary" />

@@ -2,6 +2,7 @@ import { type Sort, SORTS } from '@cinema/planner';
 import { type ReactElement, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import { MARGIN } from '@/lib/layout';
 
@@ -11,17 +12,21 @@ import { Row } from '../../forms/Row';
 import { Theme } from '../../layout/Theme';
 import { Glyph } from '../../text/Glyph';
 
+const MENU_WIDTH = 224;
+
 type SortMenuProps = { sort: Sort; className?: string; onChange: (sort: Sort) => void };
 
 export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactElement {
   const { t } = useWording();
   const window = useWindowDimensions();
+  const textScale = useTextScale();
   const chip = useRef<View>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [corner, setCorner] = useState({ left: MARGIN, top: window.height / 5 });
 
   const name = t(`results.sorts.${sort}`);
   const room = {
+    width: MENU_WIDTH * textScale,
     maxWidth: window.width - corner.left - MARGIN,
     maxHeight: window.height - corner.top - MARGIN,
   };
@@ -56,7 +61,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
         >
           <Theme>
             <ScrollView
-              className="absolute z-10 w-[14rem] rounded-group border-[0.5px] border-hairline"
+              className="absolute z-10  rounded-group border-[0.5px] border-hairline"
               style={[corner, room]}
             >
               <View role="radiogroup">

@@ -39,6 +39,7 @@ export const Toolbar = memo(function Toolbar({ onOpenFilms }: ToolbarProps): Rea
       options={COUNT_FILTERS}
       value={view.countFilter}
       getLabel={(option) => countLabels[option]}
+      isGrid={isWide}
       className="shrink grow"
       onChange={(countFilter) => setView({ ...view, countFilter })}
     />
