@@ -1,4 +1,5 @@
-import type { Problem, Step } from './problem';
+import type { Problem } from './problem';
+import { listFirstReachable } from './reachable';
 import { fillCostTable, makeCostTable, type Stage } from './stage';
 
 export type Bounds = {
@@ -9,17 +10,6 @@ export type Bounds = {
   tracks: Uint8Array;
   stageCount: number;
 };
-
-/** By film count: no step before this index can follow a plan that long. */
-function listFirstReachable(steps: readonly Step[], mostFilms: number): number[] {
-  const firstReachable = [0];
-  for (let count = 0; count < mostFilms; count++) {
-    let first = steps.length;
-    for (let i = firstReachable[count]!; i < first; i++) first = Math.min(first, steps[i]!.followFrom);
-    firstReachable.push(first);
-  }
-  return firstReachable;
-}
 
 function makeDeadEnd(stepCount: number): Stage {
   const { leastVia, leastFrom, nextCheaper } = makeCostTable(stepCount);
@@ -33,15 +23,18 @@ function makeDeadEnd(stepCount: number): Stage {
  */
 export function computeBounds(problem: Problem, trackedFilms: readonly number[]): Bounds {
   const { steps, mustFilms, lastChances, fewestFilms, mostFilms, maxFilms, perMissingFilm } = problem;
-  const tracks = new Uint8Array(problem.filmsInDay).fill(trackedFilms.length);
+  const untracked = trackedFilms.length;
+  const tracks = new Uint8Array(problem.filmsInDay).fill(untracked);
   trackedFilms.forEach((film, track) => (tracks[film] = track));
-  const firstReachable = listFirstReachable(steps, mostFilms);
+  const { byFilmCount, byFilmSeen } = listFirstReachable(problem);
   const deadEnd = makeDeadEnd(steps.length);
   const stages = new Map<number, Stage>();
 
   function findCompleteFrom(count: number, seen: number, mustsLeft: number): number {
     if (count < fewestFilms || mustsLeft > 0) return Infinity;
     if (count === maxFilms) return 0;
+
+    // The plan has to end too late for the last showing of every film that it lacks.
     for (const { film, index } of lastChances) if (!(seen & (1 << tracks[film]!))) return index + 1;
     return 0;
   }
@@ -55,13 +48,18 @@ export function computeBounds(problem: Problem, trackedFilms: readonly number[])
     const stage = { leastVia, leastFrom, nextCheaper, next, completeFrom, costOfMissingFilms };
     if (isFull) return stage;
 
-    for (let track = 0; track < trackedFilms.length; track++) {
+    let from = byFilmCount[count]!;
+    for (let track = 0; track < untracked; track++) {
       const bit = 1 << track;
-      const mustsAfter = track < mustFilms.length ? mustsLeft - 1 : mustsLeft;
-      next[track] = seen & bit ? deadEnd : reachStage(count + 1, seen | bit, mustsAfter);
+      if (seen & bit) {
+        next[track] = deadEnd;
+        from = Math.max(from, byFilmSeen[trackedFilms[track]!]!);
+      } else {
+        next[track] = reachStage(count + 1, seen | bit, track < mustFilms.length ? mustsLeft - 1 : mustsLeft);
+      }
     }
-    next[trackedFilms.length] = reachStage(count + 1, seen, mustsLeft);
-    fillCostTable(stage, steps, tracks, firstReachable[count]!, count === 0);
+    next[untracked] = reachStage(count + 1, seen, mustsLeft);
+    fillCostTable(stage, steps, tracks, from);
     return stage;
   }
 

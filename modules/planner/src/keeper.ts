@@ -8,7 +8,7 @@ export type Keeper<Item> = {
   /** An item of this rank or worse can no longer be among the best. */
   cutoff: number;
 
-  /** Up to twice `size`: sorting once when full is cheaper than keeping them in order. */
+  /** Up to half as many again as `size`: sorting once when full is cheaper than keeping them in order. */
   items: Item[];
 
   /** Rank and place in `items`, packed into one number so that the engine's own sort orders them. */
@@ -16,7 +16,7 @@ export type Keeper<Item> = {
 };
 
 export function makeKeeper<Item>(size: number): Keeper<Item> {
-  return { size, cutoff: Infinity, items: [], keys: new Float64Array(2 * size) };
+  return { size, cutoff: Infinity, items: [], keys: new Float64Array(Math.ceil(1.5 * size)) };
 }
 
 /** Sorts the items, best first, drops those beyond `size` and returns the rest. */
@@ -40,7 +40,7 @@ export function keep<Item>(keeper: Keeper<Item>, item: Item, rank: number): void
   const place = items.length;
   items[place] = item;
   keys[place] = rank * PLACES + place;
-  if (place + 1 < 2 * size) return;
+  if (place + 1 < keys.length) return;
   trimToBest(keeper);
   keeper.cutoff = Math.floor(keys[size - 1]! / PLACES);
 }

@@ -1,3 +1,5 @@
+import type { Showing } from '@cinema/showtimes';
+
 import { findFirstFrom } from './allowed';
 import type { Day, Slot } from './day';
 import { PER_MINUTE_WAITED, RANK_WEIGHTS } from './rank';
@@ -15,7 +17,7 @@ const COUNT_RANGES: Record<CountFilter, [fewest: number, most: number]> = {
  * is a sum over the plan's steps: `costAsFirst` + every `cost` + `costAsLast`, plus the films missing.
  */
 export type Step = {
-  slot: Slot;
+  showing: Showing;
   film: number;
 
   /** The steps from this index on can follow. */
@@ -62,7 +64,7 @@ export function makeProblem(day: Day, allowed: readonly Slot[], query: PlanQuery
 
   const { perMissingFilm, perStartMinute, perEndMinute } = RANK_WEIGHTS[query.sort];
   const steps = allowed.map((slot) => ({
-    slot,
+    showing: slot.showing,
     film: slot.film,
     followFrom: findFirstFrom(allowed, slot.end + breakMin),
     cost: (slot.start - slot.end) * PER_MINUTE_WAITED,

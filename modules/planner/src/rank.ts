@@ -6,7 +6,7 @@ const TIE_BREAK = 1;
 export const PER_MINUTE_WAITED = 8;
 const FIRST_KEY = PER_MINUTE_WAITED * 4096;
 
-export type RankWeights = { perMissingFilm: number; perStartMinute: number; perEndMinute: number };
+type RankWeights = { perMissingFilm: number; perStartMinute: number; perEndMinute: number };
 
 export const RANK_WEIGHTS: Record<Sort, RankWeights> = {
   mostFilms: { perMissingFilm: FIRST_KEY, perStartMinute: 0, perEndMinute: 0 },
@@ -14,3 +14,8 @@ export const RANK_WEIGHTS: Record<Sort, RankWeights> = {
   earliestStart: { perMissingFilm: TIE_BREAK, perStartMinute: FIRST_KEY, perEndMinute: 0 },
   earliestEnd: { perMissingFilm: TIE_BREAK, perStartMinute: 0, perEndMinute: FIRST_KEY },
 };
+
+/** The total wait, in minutes, of a plan of this rank under any sort. */
+export function getWait(rank: number): number {
+  return ((rank % FIRST_KEY) / PER_MINUTE_WAITED) | 0;
+}

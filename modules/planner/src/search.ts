@@ -1,11 +1,12 @@
 import { computeBounds } from './bounds';
 import type { Problem } from './problem';
-import { type Trail, walk } from './walk';
+import type { Combination } from './types';
+import { walk } from './walk';
 
 // Each tracked film tightens the bounds and nearly doubles their size.
 const MOST_TRACKED_AT_FIRST = 6;
 const MOST_TRACKED = 10;
-const DOMINANT_SHARE = 1 / 6;
+const DOMINANT_SHARE = 1 / 5;
 const LEAST_PATIENCE = 1000;
 
 function listDominantFilms({ steps, filmsInDay, lastChances }: Problem): number[] {
@@ -33,7 +34,7 @@ function chooseTrackedFilms(problem: Problem): number[] {
 }
 
 /** The best `wanted` plans, in order. Starts again with tighter bounds when one film keeps misleading them. */
-export function search(problem: Problem, wanted: number): Trail[] {
+export function search(problem: Problem, wanted: number): Combination[] {
   const trackedFilms = chooseTrackedFilms(problem);
   for (;;) {
     const bounds = computeBounds(problem, trackedFilms);

@@ -31,13 +31,7 @@ export function makeCostTable(stepCount: number): CostTable {
 }
 
 /** Fills a stage's table back to the step at `from`. The tables of its next stages are already filled. */
-export function fillCostTable(
-  stage: Stage,
-  steps: readonly Step[],
-  tracks: Uint8Array,
-  from: number,
-  isStart: boolean,
-): void {
+export function fillCostTable(stage: Stage, steps: readonly Step[], tracks: Uint8Array, from: number): void {
   const { next, leastVia, leastFrom, nextCheaper } = stage;
   const stepCount = steps.length;
   let least = Infinity;
@@ -46,7 +40,7 @@ export function fillCostTable(
     const step = steps[i]!;
     const { followFrom } = step;
     const after = next[tracks[step.film]!]!;
-    let cost = isStart ? step.costAsFirst + step.cost : step.cost;
+    let cost = step.cost;
     if (followFrom >= after.completeFrom) cost += step.costAsLast + after.costOfMissingFilms;
     else cost += after.leastFrom[followFrom]!;
 

@@ -1,48 +1,33 @@
+import { chooseNextBand, findLeast, FIRST_BAND, listBelow } from './bands';
 import type { Bounds } from './bounds';
-import type { Slot } from './day';
 import { keep, makeKeeper, trimToBest } from './keeper';
 import type { Problem } from './problem';
-import { PER_MINUTE_WAITED } from './rank';
+import { getWait } from './rank';
 import type { Stage } from './stage';
-
-const FIRST_BAND = 8 * PER_MINUTE_WAITED;
-
-/** A plan, read from its last showing backwards, so that plans share their beginnings. */
-export type Trail = { slot: Slot; before: Trail | null };
+import type { Combination } from './types';
 
 /** The best plans in order, or the film whose repeats made the walk give up. */
-export type Outcome = { plans: Trail[] } | { repeatedFilm: number };
-
-/** The indexes of the steps that can open a plan, most promising first. */
-function listOpenings({ leastVia }: Stage): number[] {
-  const keeper = makeKeeper<number>(leastVia.length);
-  for (let i = 0; i < leastVia.length; i++) if (leastVia[i]! < Infinity) keep(keeper, i, leastVia[i]!);
-  return trimToBest(keeper);
-}
-
-/** Aims the next band at the plans still missing. This affects speed only: any width gives the same plans. */
-function chooseGrowth(gained: number, found: number, missing: number): number {
-  const isDryingUp = found > 100 && gained < found / 3;
-  return isDryingUp ? 4 : Math.min(2, Math.max(0.5, (0.7 * missing) / gained));
-}
+type Outcome = { plans: Combination[] } | { repeatedFilm: number };
 
 /**
  * Walks depth first, once for each band of ranks from `floor` up to `ceiling`, until `wanted` plans are found
  * or none are left. Gives up when one film has led to `patience` dead ends by repeating.
  */
-export function walk(problem: Problem, bounds: Bounds, wanted: number, patience: number): Outcome {
+export function walk(problem: Problem, { start, tracks }: Bounds, wanted: number, patience: number): Outcome {
   const { steps, filmsInDay } = problem;
-  const { start, tracks } = bounds;
   const stepCount = steps.length;
-  const keeper = makeKeeper<Trail>(wanted);
-  const isInPlan = new Uint8Array(filmsInDay);
+  const keeper = makeKeeper<Combination>(wanted);
+  const path: string[] = [];
+  const isOnPath = new Uint8Array(filmsInDay);
   const repeats = new Uint32Array(filmsInDay);
   let repeatedFilm: number | undefined;
+  let firstStart = '';
   let floor = 0;
   let ceiling = 0;
-  let leastSkipped = start.leastFrom[0]!;
+  let leastSkipped = Infinity;
 
-  function extend(before: Trail | null, stage: Stage, spent: number, from: number, to: number): void {
+  // Tries the steps from `from` up to `to` as film number `filmCount`.
+  function extend(stage: Stage, filmCount: number, spent: number, from: number, to: number): void {
     const { next, leastVia, nextCheaper } = stage;
     for (let i = from; i < to;) {
       const bound = spent + leastVia[i]!;
@@ -52,47 +37,50 @@ export function walk(problem: Problem, bounds: Bounds, wanted: number, patience:
         continue;
       }
 
-      const step = steps[i++]!;
-      const { slot, film, followFrom } = step;
-      const after = next[tracks[film]!]!;
-      if (isInPlan[film]) {
+      const { showing, film, followFrom, cost } = steps[i++]!;
+      if (isOnPath[film]) {
         if (++repeats[film]! < patience) continue;
         repeatedFilm = film;
         ceiling = -Infinity;
-      } else if (followFrom < after.completeFrom) {
-        isInPlan[film] = 1;
-        extend(
-          { slot, before },
-          after,
-          (before ? spent : step.costAsFirst) + step.cost,
-          followFrom,
-          stepCount,
-        );
-        isInPlan[film] = 0;
+        return;
+      }
+
+      const after = next[tracks[film]!]!;
+      path[filmCount - 1] = showing.id;
+      if (followFrom < after.completeFrom) {
+        isOnPath[film] = 1;
+        extend(after, filmCount + 1, spent + cost, followFrom, stepCount);
+        isOnPath[film] = 0;
       } else if (bound >= floor) {
-        // With nothing left to guess, the bound is the plan's rank.
-        keep(keeper, { slot, before }, bound);
+        // The plan is complete, so its bound is its rank.
+        const showingIds = path.slice(0, filmCount);
+        const totalWaitMin = getWait(bound);
+        keep(keeper, { showingIds, filmCount, totalWaitMin, firstStart, lastEnd: showing.end }, bound);
         if (keeper.cutoff < ceiling) ceiling = keeper.cutoff;
       }
     }
   }
 
-  const openings = listOpenings(start);
+  // By opening step: no plan that is yet to be found ranks better than this.
+  const bestLeft = start.leastVia.map((cost, index) => steps[index]!.costAsFirst + cost);
   let band = FIRST_BAND;
   let found = 0;
-  while (leastSkipped < Infinity && found < wanted) {
-    floor = leastSkipped;
+  while (found < wanted) {
+    floor = findLeast(bestLeft);
+    if (floor === Infinity) break;
     ceiling = floor + band;
-    leastSkipped = Infinity;
-    for (const opening of openings) {
-      extend(null, start, 0, opening, opening + 1);
-      if (start.leastVia[opening]! >= ceiling) break;
+    for (const opening of listBelow(bestLeft, ceiling)) {
+      if (bestLeft[opening]! >= ceiling) break;
+      firstStart = steps[opening]!.showing.start;
+      leastSkipped = Infinity;
+      extend(start, 1, steps[opening]!.costAsFirst, opening, opening + 1);
+      bestLeft[opening] = leastSkipped;
     }
     if (repeatedFilm !== undefined) return { repeatedFilm };
 
     const gained = keeper.items.length - found;
     found += gained;
-    band *= chooseGrowth(gained, found, wanted - found);
+    band = chooseNextBand(band, gained, wanted - found);
   }
   return { plans: trimToBest(keeper) };
 }
