@@ -2,7 +2,7 @@ import { keep, makeKeeper, trimToBest } from './keeper';
 import { PER_MINUTE_WAITED } from './rank';
 
 /** How wide a range of ranks the first walk covers. */
-export const FIRST_BAND = 8 * PER_MINUTE_WAITED;
+export const FIRST_BAND = 4 * PER_MINUTE_WAITED;
 
 // Hermes spreads a typed array into `Math.min` several times slower than this.
 export function findLeast(ranks: Float64Array): number {
@@ -19,7 +19,7 @@ export function listBelow(ranks: Float64Array, ceiling: number): number[] {
   return trimToBest(keeper);
 }
 
-/** Aims a little short of the plans still missing, since they come ever more densely. Affects only speed. */
+/** Widens fast while plans are rare, then aims short of those missing, as they come ever more densely. */
 export function chooseNextBand(band: number, gained: number, missing: number): number {
-  return Math.ceil(band * Math.min(2, Math.max(0.5, (0.7 * missing) / gained)));
+  return Math.ceil(band * Math.min(gained < 30 ? 3 : 1.5, Math.max(0.25, (0.5 * missing) / gained)));
 }

@@ -6,7 +6,7 @@ import { walk } from './walk';
 // Each tracked film tightens the bounds and nearly doubles their size.
 const MOST_TRACKED_AT_FIRST = 6;
 const MOST_TRACKED = 10;
-const DOMINANT_SHARE = 1 / 5;
+const DOMINANT_SHARE = 1 / 4;
 const LEAST_PATIENCE = 1000;
 
 function listDominantFilms({ steps, filmsInDay, lastChances }: Problem): number[] {
@@ -17,12 +17,12 @@ function listDominantFilms({ steps, filmsInDay, lastChances }: Problem): number[
 }
 
 function chooseTrackedFilms(problem: Problem): number[] {
-  const { mustFilms, lastChances, mostFilms, maxFilms } = problem;
+  const { mustFilms, lastChances, fewestFilms, mostFilms, maxFilms } = problem;
   const tracked = new Set(mustFilms);
 
   // Needed for exactness: a plan ends short of `maxFilms` only if it holds the must films and every film
   // that could follow it, and those are the films that play latest.
-  const longestShortPlan = Math.min(mostFilms, maxFilms - 1);
+  const longestShortPlan = fewestFilms < maxFilms ? Math.min(mostFilms, maxFilms - 1) : 0;
   for (const { film } of lastChances) {
     if (tracked.size >= longestShortPlan) break;
     tracked.add(film);
