@@ -1,5 +1,7 @@
 import { type Chain, type Cinema, type Showing, toStamp } from '@cinema/showtimes';
 
+import type { Plan } from '../src/lib/models';
+
 export const DATE = '2027-01-09';
 export const MORNING = Date.parse(`${DATE}T08:00+09:00`);
 
@@ -35,5 +37,15 @@ export function showing(film: string, times: string, extra: Partial<Showing> = {
     soldOut: false,
     dayPassEligible: null,
     ...extra,
+  };
+}
+
+export function inventPlan(...showings: Showing[]): Plan {
+  return {
+    cinema: RIVERSIDE,
+    date: DATE,
+    showings,
+    colorIndexes: showings.map((_, index) => index),
+    totalWaitMin: 20,
   };
 }

@@ -44,6 +44,7 @@ export function GroupedList<T>({ groups, getKey, renderItem, ...props }: Grouped
       }
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={NO_ANCHORING}
+      drawDistance={60}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

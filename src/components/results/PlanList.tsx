@@ -86,6 +86,8 @@ export const PlanList = memo(function PlanList({
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
       contentContainerStyle={{ paddingHorizontal: margin }}
       maintainVisibleContentPosition={NO_ANCHORING}
+      // Every card drawn ahead is drawn again on each tuning tap.
+      drawDistance={60}
       refreshing={isLoading && results !== null}
       onRefresh={() => loadDay('refresh')}
     />
