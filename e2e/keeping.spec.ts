@@ -95,7 +95,9 @@ test('every screen works after Clear cache, and axe finds nothing serious', asyn
     await page.waitForTimeout(300);
     const { violations } = await new AxeBuilder({ page }).analyze();
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-    expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+    expect
+      .soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`))
+      .toEqual([]);
   }
   await app.open(DAY);
   await visit(app.button('Search cinemas'));

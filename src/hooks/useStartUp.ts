@@ -1,7 +1,8 @@
+import { savedPlansAtom } from '@/atoms/archive';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useFonts } from 'expo-font';
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect, useLayoutEffect } from 'react';
 
 import { pruneCacheAtom } from '@/atoms/cache';
@@ -11,12 +12,15 @@ import { HEAVY_FONT } from '@/lib/theme';
 import { i18n } from '@/lib/translations/i18n';
 import { setPageLanguage } from '@/services/page';
 
+const ARCHIVE_READ_DELAY_MS = 300;
+
 /** Keeps the language and the cache in step. Returns whether the first screen can be drawn. */
 export function useStartUp(): boolean {
   const [areFontsLoaded, fontError] = useFonts({ [HEAVY_FONT]: Nunito_800ExtraBold, ...Ionicons.font });
   const language = useAtomValue(languageAtom);
   const openDate = useAtomValue(openDateAtom);
   const pruneCache = useSetAtom(pruneCacheAtom);
+  const store = useStore();
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
@@ -24,6 +28,12 @@ export function useStartUp(): boolean {
   }, [language]);
 
   useEffect(() => pruneCache(openDate), [pruneCache, openDate]);
+
+  // Saved plans are read while Home is being looked at, so that no tap waits for them.
+  useEffect(() => {
+    const timer = setTimeout(() => store.get(savedPlansAtom), ARCHIVE_READ_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [store]);
 
   return areFontsLoaded || fontError !== null;
 }

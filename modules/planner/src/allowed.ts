@@ -16,10 +16,6 @@ export function listAllowed(day: Day, query: PlanQuery): Slot[] {
   );
 }
 
-export function hasAllowedShowing(day: Day, query: PlanQuery, filmId: string): boolean {
-  return listAllowed(day, query).some(({ showing }) => showing.filmId === filmId);
-}
-
 /** The index of the first slot that starts at `minute` or later; `slots.length` if none does. */
 export function findFirstFrom(slots: readonly Slot[], minute: number): number {
   let low = 0;

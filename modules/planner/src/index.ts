@@ -1,4 +1,3 @@
-export { hasAllowedShowing } from './allowed';
 export { type Day, prepareDay } from './day';
 export { findPlans, hasPlans } from './plans';
 export * from './types';

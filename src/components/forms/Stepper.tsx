@@ -36,7 +36,7 @@ export function Stepper({
       />
       <AppText
         variant="value"
-        tone="accent"
+
         aria-live="polite"
         className="-mx-1 min-w-[3.25rem] py-1 text-center"
       >

@@ -21,7 +21,11 @@ export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProp
   const chosenPlan = useAtomValue(chosenPlanAtom);
 
   // The tapped control paints first, and rapid taps skip the lists in between.
-  const results = useDeferredValue(useAtomValue(resultsAtom));
+  const latest = useAtomValue(resultsAtom);
+  const deferred = useDeferredValue(latest);
+
+  // Only tuning may lag: plans of another snapshot would stand under the wrong notices.
+  const results = deferred?.makePlan === latest?.makePlan ? deferred : latest;
 
   const toolbar = useMemo(() => <Toolbar onOpenFilms={onOpenFilms} />, [onOpenFilms]);
   const bestPlan = useMemo(

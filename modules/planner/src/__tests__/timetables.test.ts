@@ -1,4 +1,4 @@
-import { findPlans, hasAllowedShowing, hasPlans, prepareDay } from '..';
+import { findPlans, hasPlans, prepareDay } from '..';
 import { DEFAULT_QUERY, makeShowing } from './days';
 
 /** `show('X 10:00-12:00')` has the id `X 10:00`. */
@@ -70,7 +70,8 @@ test.each([
   [{ excludedFilmIds: ['X'] }, false],
 ])('a sold-out 10:00 showing of unknown pass eligibility under %j is allowed: %s', (settings, isAllowed) => {
   const day = timetable(show('X 10:00-12:00', { soldOut: true }), 'Y 11:00-13:00');
-  expect(hasAllowedShowing(day, ask(settings), 'X')).toBe(isAllowed);
+  const { conflictFilmIds } = findPlans(day, ask({ ...settings, mustFilmIds: ['X'] }));
+  expect(conflictFilmIds).toEqual(isAllowed ? [] : ['X']);
 });
 
 describe('order', () => {
