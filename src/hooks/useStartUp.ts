@@ -1,10 +1,10 @@
-import { savedPlansAtom } from '@/atoms/archive';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect, useLayoutEffect } from 'react';
 
+import { savedPlansAtom } from '@/atoms/archive';
 import { pruneCacheAtom } from '@/atoms/cache';
 import { openDateAtom } from '@/atoms/clock';
 import { languageAtom } from '@/atoms/settings';
