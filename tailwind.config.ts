@@ -31,6 +31,9 @@ export default {
     colors: {
       transparent: 'transparent',
       white: '#FFFFFF',
+
+      // Tailwind's reset colours placeholders with this, by default too faint to read.
+      gray: { 400: 'var(--secondary)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((token) => [token, `var(--${token})`])),
     },
     fontFamily: { heavy: HEAVY_FONT },

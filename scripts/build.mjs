@@ -45,6 +45,7 @@ await build({
   entryPoints: ['server/cli.ts'],
   outfile: 'dist/cli.cjs',
   bundle: true,
+  banner: { js: '#!/usr/bin/env node' },
   platform: 'node',
   target: 'node20',
 });

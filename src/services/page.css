@@ -11,8 +11,3 @@ body {
 body img {
   display: inline-block;
 }
-
-/* Tailwind's reset would override the placeholder colour with a faint grey. */
-body input::placeholder {
-  color: var(--secondary);
-}
