@@ -70,7 +70,6 @@ export const adConsentSchema = z.enum(['unknown', 'granted', 'denied']);
 export type Language = (typeof LANGUAGES)[number];
 export type PlannerState = z.infer<typeof plannerStateSchema>;
 export type ResultView = z.infer<typeof resultViewSchema>;
-export type FavouriteCinema = z.infer<typeof favouriteCinemaSchema>;
 export type FilmFilter = z.infer<typeof filmFilterSchema>;
 export type FetchSnapshot = z.infer<typeof fetchSnapshotSchema>;
 export type SavedPlan = z.infer<typeof savedPlanSchema>;

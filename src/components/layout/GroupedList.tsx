@@ -1,13 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 
-import { MARGIN } from '@/lib/layout';
+import { LIST_PROPS, MARGIN } from '@/lib/layout';
 
 import { ListCell } from './ListCell';
 import { SectionTitle } from './SectionTitle';
 
 const CONTENT_STYLE = { paddingHorizontal: MARGIN, paddingBottom: MARGIN };
-const NO_ANCHORING = { disabled: true };
 
 type Entry<T> = string | { item: T; isFirst: boolean; isLast: boolean };
 
@@ -43,8 +42,7 @@ export function GroupedList<T>({ groups, getKey, renderItem, ...props }: Grouped
         )
       }
       contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      drawDistance={60}
+      {...LIST_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets

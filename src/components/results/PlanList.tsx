@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { Results } from '@/atoms/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshot';
 import { useWording } from '@/hooks/useWording';
+import { LIST_PROPS } from '@/lib/layout';
 import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans';
 
@@ -17,8 +18,6 @@ import { LiveText } from '../text/LiveText';
 import { NoPlans } from './NoPlans';
 import { ShortCountSwitch } from './ShortCountSwitch';
 import { SnapshotNotices } from './SnapshotNotices';
-
-const NO_ANCHORING = { disabled: true };
 
 type PlanListProps = {
   cinema: Cinema;
@@ -85,9 +84,7 @@ export const PlanList = memo(function PlanList({
       }
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
       contentContainerStyle={{ paddingHorizontal: margin }}
-      maintainVisibleContentPosition={NO_ANCHORING}
-      // Every card drawn ahead is drawn again on each tuning tap.
-      drawDistance={60}
+      {...LIST_PROPS}
       refreshing={isLoading && results !== null}
       onRefresh={() => loadDay('refresh')}
     />
