@@ -23,6 +23,14 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/{app,src}/**/*.test.{ts,tsx}'],
+
+      // As the preset has it, but with the React Compiler, which the app is built with.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/testing/emptyModule.js' },
       setupFilesAfterEnv: ['<rootDir>/testing/setUpDevice.js'],

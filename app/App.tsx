@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { Theme } from '@/components/layout/Theme';
+import { Translation } from '@/components/layout/Translation';
 import { useStartUp } from '@/hooks/useStartUp';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -20,10 +21,12 @@ export function App(): ReactElement | null {
       <SafeAreaProvider>
         <Theme>
           <StatusBar style="auto" />
-          <ErrorBoundary onRestart={() => setHasCrashed(true)}>
-            <RootNavigator startsAtHome={hasCrashed} />
-            <ToastHost />
-          </ErrorBoundary>
+          <Translation>
+            <ErrorBoundary onRestart={() => setHasCrashed(true)}>
+              <RootNavigator startsAtHome={hasCrashed} />
+              <ToastHost />
+            </ErrorBoundary>
+          </Translation>
         </Theme>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { archiveGroupsAtom, savedPlansAtom } from '@/atoms/archive';
@@ -25,14 +25,10 @@ export function ArchiveScreen({ navigation }: ScreenProps<'Archive'>): ReactElem
   const { t } = wording;
   const ticked = everTicked.filter((id) => plans.some((plan) => plan.id === id));
   const canCompare = ticked.length >= COMPARE_RANGE.min;
-  const groups = useMemo(
-    () =>
-      archiveGroups.map(({ date, isPast, plans }) => ({
-        title: joinFacts(wording.date(date, 'full'), isPast && wording.t('archive.past')),
-        items: plans.map((plan) => ({ plan, isPast })),
-      })),
-    [archiveGroups, wording],
-  );
+  const groups = archiveGroups.map(({ date, isPast, plans }) => ({
+    title: joinFacts(wording.date(date, 'full'), isPast && wording.t('archive.past')),
+    items: plans.map((plan) => ({ plan, isPast })),
+  }));
 
   function handleTick(id: string): void {
     setTicked(ticked.includes(id) ? ticked.filter((other) => other !== id) : [...ticked, id]);

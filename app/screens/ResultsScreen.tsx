@@ -1,5 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
-import { type ReactElement, useCallback, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { chosenPlanAtom } from '@/atoms/chosenPlan';
 import { cinemaAtom } from '@/atoms/plannerState';
@@ -28,20 +28,20 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
     if (!isWide && navigation.isFocused() && store.get(chosenPlanAtom)) navigation.navigate('Detail');
   }, [isWide, navigation, store]);
 
-  const handleOpenFilms = useCallback(() => navigation.navigate('Films'), [navigation]);
-  const handleOpenPlan = useCallback(
-    (plan: Plan) => {
-      store.set(chosenPlanAtom, plan);
-      if (!isWide) navigation.navigate('Detail');
-    },
-    [isWide, navigation, store],
-  );
+  function handleOpenPlan(plan: Plan): void {
+    store.set(chosenPlanAtom, plan);
+    if (!isWide) navigation.navigate('Detail');
+  }
 
   return (
     cinema && (
       <Page isFullWidth={isWide} hasAd>
         <ResultsTitleBar cinema={cinema} onBack={navigation.goBack} />
-        <ResultsBody cinema={cinema} onOpenPlan={handleOpenPlan} onOpenFilms={handleOpenFilms} />
+        <ResultsBody
+          cinema={cinema}
+          onOpenPlan={handleOpenPlan}
+          onOpenFilms={() => navigation.navigate('Films')}
+        />
       </Page>
     )
   );

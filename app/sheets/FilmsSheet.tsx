@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { cinemaAtom } from '@/atoms/plannerState';
@@ -24,13 +24,12 @@ export function FilmsSheet({ navigation }: ScreenProps<'Films'>): ReactElement {
   const { t } = wording;
 
   // Old marks come first: a must film that is not showing empties the results.
-  const groups = useMemo(() => {
-    const absent = appliedMarks.filter((mark) => !films.some(({ filmId }) => filmId === mark.filmId));
-    return [
-      { title: t('films.notShowing'), items: absent },
-      { title: t('films.showing'), items: films },
-    ].filter(({ items }) => items.length > 0);
-  }, [appliedMarks, films, t]);
+
+  const absent = appliedMarks.filter((mark) => !films.some(({ filmId }) => filmId === mark.filmId));
+  const groups = [
+    { title: t('films.notShowing'), items: absent },
+    { title: t('films.showing'), items: films },
+  ].filter(({ items }) => items.length > 0);
 
   return (
     <Sheet

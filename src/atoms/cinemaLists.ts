@@ -4,7 +4,6 @@ import { atomWithLazy } from 'jotai/utils';
 
 import { fetchCinemas } from '@/services/backend';
 import { getCinemaListFile } from '@/storage/cacheFiles';
-import { makeSearchable } from '@/utils/cinemaSearch';
 
 import { writeOrReport } from './stored';
 
@@ -16,9 +15,7 @@ export function readCinemaLists(): CinemaList[] {
 
 export const cinemaListsAtom = atomWithLazy(readCinemaLists);
 
-export const searchableCinemasAtom = atom((get) =>
-  get(cinemaListsAtom).flatMap(({ cinemas }) => cinemas?.map(makeSearchable) ?? []),
-);
+export const allCinemasAtom = atom((get) => get(cinemaListsAtom).flatMap(({ cinemas }) => cinemas ?? []));
 
 export const missingChainsAtom = atom((get) =>
   get(cinemaListsAtom).flatMap(({ chain, cinemas, hasFailed }) => (hasFailed && !cinemas ? [chain] : [])),

@@ -1,5 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { cinemaAtom } from '@/atoms/plannerState';
 import { filmMarksAtom } from '@/atoms/tuning';
@@ -23,15 +23,12 @@ export function useMarkDraft(): MarkDraft {
   const [appliedMarks, applyMarks] = useAtom(filmMarksAtom);
   const [draft, setDraft] = useState(appliedMarks);
 
-  const setMode = useCallback(
-    ({ filmId, filmTitle, filmTitleEn }: Film, mode: MarkMode) => {
-      const updatedAt = new Date().toISOString();
-      const added =
-        chain && mode !== 'neutral' ? [{ chain, filmId, filmTitle, filmTitleEn, mode, updatedAt }] : [];
-      setDraft((marks) => [...marks.filter((mark) => mark.filmId !== filmId), ...added]);
-    },
-    [chain],
-  );
+  function setMode({ filmId, filmTitle, filmTitleEn }: Film, mode: MarkMode): void {
+    const updatedAt = new Date().toISOString();
+    const added =
+      chain && mode !== 'neutral' ? [{ chain, filmId, filmTitle, filmTitleEn, mode, updatedAt }] : [];
+    setDraft((marks) => [...marks.filter((mark) => mark.filmId !== filmId), ...added]);
+  }
 
   return {
     appliedMarks,

@@ -2,30 +2,21 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { useFonts } from 'expo-font';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 
 import { savedPlansAtom } from '@/atoms/archive';
 import { pruneCacheAtom } from '@/atoms/cache';
 import { openDateAtom } from '@/atoms/clock';
-import { languageAtom } from '@/atoms/settings';
 import { HEAVY_FONT } from '@/lib/theme';
-import { i18n } from '@/lib/translations/i18n';
-import { setPageLanguage } from '@/services/page';
 
 const ARCHIVE_READ_DELAY_MS = 300;
 
-/** Keeps the language and the cache in step. Returns whether the first screen can be drawn. */
+/** Loads the fonts and tidies the cache. Returns whether the first screen can be drawn. */
 export function useStartUp(): boolean {
   const [areFontsLoaded, fontError] = useFonts({ [HEAVY_FONT]: Nunito_800ExtraBold, ...Ionicons.font });
-  const language = useAtomValue(languageAtom);
   const openDate = useAtomValue(openDateAtom);
   const pruneCache = useSetAtom(pruneCacheAtom);
   const store = useStore();
-
-  useLayoutEffect(() => {
-    void i18n.changeLanguage(language);
-    setPageLanguage(language);
-  }, [language]);
 
   useEffect(() => pruneCache(openDate), [pruneCache, openDate]);
 

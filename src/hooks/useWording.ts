@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 
+import { i18n } from '@/lib/translations/i18n';
 import { createWording, type Wording } from '@/utils/wording';
 
+export const WordingContext = createContext(createWording(i18n.t, 'en'));
+
 export function useWording(): Wording {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language === 'ko' ? 'ko' : 'en';
-  return useMemo(() => createWording(t, language), [t, language]);
+  return useContext(WordingContext);
 }

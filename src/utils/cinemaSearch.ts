@@ -1,7 +1,7 @@
 import { CHAIN_NAMES, type Cinema, REGIONS } from '@cinema/showtimes';
 import { disassemble, getChoseong } from 'es-hangul';
+import memoize from 'lodash.memoize';
 
-export type SearchableCinema = { cinema: Cinema; spelling: string; initials: string };
 export type RegionGroup = { region: string; cinemas: Cinema[] };
 
 /** Syllables become their letters, so that a half-typed syllable already matches. */
@@ -17,31 +17,33 @@ function rankRegion(region: string): number {
   return rank < 0 ? REGIONS.length : rank;
 }
 
-export function makeSearchable(cinema: Cinema): SearchableCinema {
-  const chainNames = Object.values(CHAIN_NAMES[cinema.chain]);
-  const names = chainNames.flatMap((chain) => [
-    chain + cinema.name,
-    chain + (cinema.nameEn ?? ''),
-    cinema.name + chain,
-  ]);
-  const initials = names.map((name) =>
-    name.normalize('NFC').replace(/[가-힣]/g, (syllable) => getChoseong(syllable)),
-  );
-  return { cinema, spelling: names.map(toSpelling).join('|'), initials: initials.map(toSpelling).join('|') };
+function toInitials(text: string): string {
+  return toSpelling(text.normalize('NFC').replace(/[가-힣]+/g, (syllables) => getChoseong(syllables)));
 }
 
-export function searchCinemas(cinemas: readonly SearchableCinema[], text: string): Cinema[] {
+/** A cinema's names with its chain's on either side. Spelling is slow, so each name is spelt once, when first searched. */
+function createIndex(spell: (name: string) => string): (cinema: Cinema) => string {
+  const spellOnce = memoize(spell);
+  return ({ chain, name, nameEn = '' }) =>
+    Object.values(CHAIN_NAMES[chain])
+      .map((chainName) => spellOnce(chainName))
+      .map((brand) => `${brand}${spellOnce(name)}${brand}|${brand}${spellOnce(nameEn)}`)
+      .join('|');
+}
+
+const getSpelling = createIndex(toSpelling);
+const getInitials = createIndex(toInitials);
+
+export function searchCinemas(cinemas: readonly Cinema[], text: string): Cinema[] {
   const words = text.split(/\s+/).map((word) => ({
     letters: toSpelling(word),
 
     // Bare consonants are initials: in the spelling, ㅇㅅ would also match the middle of 강서.
-    field: /^[^가-힣]*[ㄱ-ㅎᄀ-ᄒ][^가-힣]*$/.test(word.normalize('NFC'))
-      ? ('initials' as const)
-      : ('spelling' as const),
+    getIndex: /^[^가-힣]*[ㄱ-ㅎᄀ-ᄒ][^가-힣]*$/.test(word.normalize('NFC')) ? getInitials : getSpelling,
   }));
-  return cinemas
-    .filter((entry) => words.every(({ letters, field }) => entry[field].includes(letters)))
-    .map(({ cinema }) => cinema);
+  return cinemas.filter((cinema) =>
+    words.every(({ letters, getIndex }) => letters === '' || getIndex(cinema).includes(letters)),
+  );
 }
 
 export function groupByRegion(
@@ -49,8 +51,9 @@ export function groupByRegion(
   getName: (cinema: Cinema) => string,
 ): RegionGroup[] {
   const byName = cinemas
-    .slice()
-    .sort((a, b) => (getName(a).toLowerCase() < getName(b).toLowerCase() ? -1 : 1));
+    .map((cinema) => ({ cinema, name: getName(cinema).toLowerCase() }))
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .map(({ cinema }) => cinema);
   return [...new Set(byName.map(({ region }) => region))]
     .sort((a, b) => rankRegion(a) - rankRegion(b))
     .map((region) => ({ region, cinemas: byName.filter((cinema) => cinema.region === region) }));

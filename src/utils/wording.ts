@@ -11,6 +11,7 @@ import {
   type Showing,
 } from '@cinema/showtimes';
 import type { TFunction } from 'i18next';
+import memoize from 'lodash.memoize';
 
 import type { Film, Language, Plan } from '@/lib/models';
 
@@ -29,6 +30,7 @@ export type Wording = {
   /** Format and screen. */
   hall: (showing: Showing) => string;
   seats: (showing: Showing) => string;
+  gap: (minutes: number) => string;
   summary: (plan: Plan) => string;
   date: (date: string, style: 'long' | 'short' | 'full') => string;
 
@@ -44,6 +46,10 @@ export function createWording(t: TFunction, language: Language): Wording {
   const pickName = (korean: string, english?: string): string => (language === 'en' && english) || korean;
   const tags = { 자막: t('plan.subtitled'), 더빙: t('plan.dubbed') };
 
+  // Every card repeats these, and i18next takes longer to fill one in than React takes to draw it.
+  const describeScreen = memoize((number: string) => t('plan.screen', { number }));
+  const describeSeats = memoize((count: number) => t('plan.seats', { count }));
+
   const wording: Wording = {
     t,
     chain: (chain) => CHAIN_NAMES[chain][language],
@@ -58,12 +64,13 @@ export function createWording(t: TFunction, language: Language): Wording {
     format: (format) => format.replace(/자막|더빙/g, (tag) => tags[tag as keyof typeof tags]),
     hall({ format, screen }) {
       const number = /^(\d+)관?$/.exec(screen)?.[1];
-      return joinFacts(wording.format(format), number ? t('plan.screen', { number }) : screen);
+      return joinFacts(wording.format(format), number ? describeScreen(number) : screen);
     },
     seats({ soldOut, seatsLeft }) {
       if (soldOut) return t('plan.soldOut');
-      return seatsLeft === null ? t('plan.seatsUnknown') : t('plan.seats', { count: seatsLeft });
+      return seatsLeft === null ? t('plan.seatsUnknown') : describeSeats(seatsLeft);
     },
+    gap: memoize((minutes) => t('plan.gap', { minutes })),
     summary: ({ showings, totalWaitMin }) =>
       t('plan.summary', { films: showings.length, minutes: totalWaitMin }),
 

@@ -1,12 +1,12 @@
 import { type Chain, CHAINS, type Cinema } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import {
+  allCinemasAtom,
   isLoadingCinemasAtom,
   loadCinemasAtom,
   missingChainsAtom,
-  searchableCinemasAtom,
 } from '@/atoms/cinemaLists';
 import { useWording } from '@/hooks/useWording';
 import { groupByRegion, searchCinemas } from '@/utils/cinemaSearch';
@@ -21,19 +21,19 @@ type CinemaListProps = { text: string; chain: Chain | null; onSelect: (cinema: C
 
 export function CinemaList({ text, chain, onSelect }: CinemaListProps): ReactElement {
   const wording = useWording();
-  const cinemas = useAtomValue(searchableCinemasAtom);
+  const cinemas = useAtomValue(allCinemasAtom);
   const missingChains = useAtomValue(missingChainsAtom);
   const isLoading = useAtomValue(isLoadingCinemasAtom);
   const loadCinemas = useSetAtom(loadCinemasAtom);
 
   const { t } = wording;
-  const groups = useMemo(() => {
-    const matches = searchCinemas(cinemas, text).filter((cinema) => chain === null || cinema.chain === chain);
-    return groupByRegion(matches, wording.branch).map((group) => ({
-      title: wording.region(group.region),
-      items: group.cinemas,
-    }));
-  }, [cinemas, text, chain, wording]);
+
+  const matches = searchCinemas(cinemas, text).filter((cinema) => chain === null || cinema.chain === chain);
+  const groups = groupByRegion(matches, wording.branch).map((group) => ({
+    title: wording.region(group.region),
+    items: group.cinemas,
+  }));
+
   const retry = <PillButton label={t('common.retry')} onPress={loadCinemas} />;
 
   if (missingChains.length === CHAINS.length) {
@@ -45,8 +45,7 @@ export function CinemaList({ text, chain, onSelect }: CinemaListProps): ReactEle
   }
   return (
     <GroupedList
-      // A new search starts at its top.
-      key={`${chain} ${text}`}
+      query={`${chain} ${text}`}
       groups={groups}
       getKey={({ id }) => id}
       renderItem={(cinema) => <CinemaRow cinema={cinema} onSelect={onSelect} />}

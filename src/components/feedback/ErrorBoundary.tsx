@@ -1,10 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { i18n } from '@/lib/translations/i18n';
-
-import { PillButton } from '../buttons/PillButton';
-import { EmptyState } from './EmptyState';
+import { CrashScreen } from './CrashScreen';
 
 type ErrorBoundaryProps = { children: ReactNode; onRestart: () => void };
 
@@ -21,13 +17,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasCrashed: b
   };
 
   render(): ReactNode {
-    if (!this.state.hasCrashed) return this.props.children;
-    return (
-      <View className="flex-1 justify-center bg-page">
-        <EmptyState glyph="alert-circle-outline" message={i18n.t('crash.message')}>
-          <PillButton label={i18n.t('crash.restart')} onPress={this.handleRestart} />
-        </EmptyState>
-      </View>
-    );
+    return this.state.hasCrashed ? <CrashScreen onRestart={this.handleRestart} /> : this.props.children;
   }
 }

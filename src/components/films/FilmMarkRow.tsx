@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MarkMode } from '@/hooks/useMarkDraft';
@@ -19,11 +19,7 @@ type FilmMarkRowProps = {
   onChange: (film: Film, mode: MarkMode) => void;
 };
 
-export const FilmMarkRow = memo(function FilmMarkRow({
-  film,
-  mode,
-  onChange,
-}: FilmMarkRowProps): ReactElement {
+export function FilmMarkRow({ film, mode, onChange }: FilmMarkRowProps): ReactElement {
   const wording = useWording();
   const textScale = useTextScale();
   const { t } = wording;
@@ -56,4 +52,4 @@ export const FilmMarkRow = memo(function FilmMarkRow({
       />
     </View>
   );
-});
+}

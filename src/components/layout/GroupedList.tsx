@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 
 import { LIST_PROPS, MARGIN } from '@/lib/layout';
 
@@ -14,21 +14,33 @@ type GroupedListProps<T> = Pick<FlashListProps<unknown>, 'ListHeaderComponent' |
   groups: readonly { title: string; items: readonly T[] }[];
   getKey: (item: T) => string;
   renderItem: (item: T) => ReactElement;
+
+  /** What was searched for; when it changes, the list goes back to its top. */
+  query?: string;
 };
 
 /** A virtualised list of titled groups. */
-export function GroupedList<T>({ groups, getKey, renderItem, ...props }: GroupedListProps<T>): ReactElement {
-  const entries = useMemo(
-    () =>
-      groups.flatMap(({ title, items }): Entry<T>[] => [
-        title,
-        ...items.map((item, index) => ({ item, isFirst: index === 0, isLast: index === items.length - 1 })),
-      ]),
-    [groups],
-  );
+export function GroupedList<T>({
+  groups,
+  getKey,
+  renderItem,
+  query,
+  ...props
+}: GroupedListProps<T>): ReactElement {
+  const list = useRef<FlashListRef<Entry<T>>>(null);
+
+  const entries = groups.flatMap(({ title, items }): Entry<T>[] => [
+    title,
+    ...items.map((item, index) => ({ item, isFirst: index === 0, isLast: index === items.length - 1 })),
+  ]);
+
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   return (
     <FlashList
+      ref={list}
       data={entries}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : getKey(entry.item))}
       getItemType={(entry) => typeof entry}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
@@ -9,7 +9,7 @@ import { AppText } from '../text/AppText';
 
 type DetailPaneProps = { plan: Plan };
 
-export const DetailPane = memo(function DetailPane({ plan }: DetailPaneProps): ReactElement {
+export function DetailPane({ plan }: DetailPaneProps): ReactElement {
   return (
     <View className="flex-[7] pt-1">
       <AppText role="heading" aria-level={2} variant="note" className="font-semibold">
@@ -18,4 +18,4 @@ export const DetailPane = memo(function DetailPane({ plan }: DetailPaneProps): R
       <PlanDetail plan={plan} isPane />
     </View>
   );
-});
+}

@@ -2,7 +2,7 @@ import { type Combination, MAX_RESULTS } from '@cinema/planner';
 import { type Cinema, isSampleCinema } from '@cinema/showtimes';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { memo, type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { Results } from '@/atoms/results';
@@ -19,6 +19,9 @@ import { NoPlans } from './NoPlans';
 import { ShortCountSwitch } from './ShortCountSwitch';
 import { SnapshotNotices } from './SnapshotNotices';
 
+// Cards kept for reuse are out of sight, yet each change redraws them.
+const SPARE_CARDS = 1;
+
 type PlanListProps = {
   cinema: Cinema;
   results: Results | null;
@@ -28,7 +31,7 @@ type PlanListProps = {
   onOpen: (plan: Plan) => void;
 };
 
-export const PlanList = memo(function PlanList({
+export function PlanList({
   cinema,
   results,
   chosenKey,
@@ -85,8 +88,9 @@ export const PlanList = memo(function PlanList({
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
       contentContainerStyle={{ paddingHorizontal: margin }}
       {...LIST_PROPS}
+      maxItemsInRecyclePool={SPARE_CARDS}
       refreshing={isLoading && results !== null}
       onRefresh={() => loadDay('refresh')}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { chosenPlanAtom } from '@/atoms/chosenPlan';
@@ -25,13 +25,11 @@ export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProp
   const deferred = useDeferredValue(latest);
 
   // Only tuning may lag: plans of another snapshot would stand under the wrong notices.
-  const results = deferred?.makePlan === latest?.makePlan ? deferred : latest;
+  const isSameSnapshot = deferred?.makePlan === latest?.makePlan;
+  const results = isSameSnapshot ? deferred : latest;
 
-  const toolbar = useMemo(() => <Toolbar onOpenFilms={onOpenFilms} />, [onOpenFilms]);
-  const bestPlan = useMemo(
-    () => results?.combinations[0] && results.makePlan(results.combinations[0]),
-    [results],
-  );
+  const toolbar = <Toolbar onOpenFilms={onOpenFilms} />;
+  const bestPlan = results?.combinations[0] && results.makePlan(results.combinations[0]);
   const shownPlan = isWide ? (chosenPlan ?? bestPlan) : null;
 
   // The list keeps its place in the tree, so folding keeps its scroll position.

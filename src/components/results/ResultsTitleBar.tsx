@@ -1,6 +1,6 @@
 import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { todayAtom } from '@/atoms/clock';
 import { dateAtom } from '@/atoms/plannerState';
@@ -13,10 +13,7 @@ import { TitleBar } from '../layout/TitleBar';
 
 type ResultsTitleBarProps = { cinema: Cinema; onBack: () => void };
 
-export const ResultsTitleBar = memo(function ResultsTitleBar({
-  cinema,
-  onBack,
-}: ResultsTitleBarProps): ReactElement {
+export function ResultsTitleBar({ cinema, onBack }: ResultsTitleBarProps): ReactElement {
   const wording = useWording();
   const date = useAtomValue(dateAtom);
   const today = useAtomValue(todayAtom);
@@ -43,4 +40,4 @@ export const ResultsTitleBar = memo(function ResultsTitleBar({
       onBack={onBack}
     />
   );
-});
+}

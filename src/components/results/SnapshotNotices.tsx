@@ -1,6 +1,6 @@
 import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { todayAtom } from '@/atoms/clock';
 import { plannerStateAtom } from '@/atoms/plannerState';
@@ -13,9 +13,7 @@ import { FailureActions } from './FailureActions';
 
 type SnapshotNoticesProps = { cinema: Cinema };
 
-export const SnapshotNotices = memo(function SnapshotNotices({
-  cinema,
-}: SnapshotNoticesProps): ReactElement | null {
+export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement | null {
   const wording = useWording();
   const snapshot = useAtomValue(snapshotAtom);
   const failure = useAtomValue(dayLoadAtom)?.failure;
@@ -45,4 +43,4 @@ export const SnapshotNotices = memo(function SnapshotNotices({
       )}
     </>
   );
-});
+}

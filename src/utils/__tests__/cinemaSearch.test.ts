@@ -1,10 +1,10 @@
 import { inventCinema } from '../../../testing/timetables';
-import { makeSearchable, searchCinemas } from '../cinemaSearch';
+import { searchCinemas } from '../cinemaSearch';
 
 const CINEMAS = [
   inventCinema('A', '1', '용산 나루', 'Yongsan Ferry'),
   inventCinema('B', '2', '강서', 'Gangseo'),
-].map(makeSearchable);
+];
 
 test.each([
   '용산나루',

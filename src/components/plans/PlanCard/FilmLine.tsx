@@ -7,38 +7,41 @@ import type { Wording } from '@/utils/wording';
 import { AppText } from '../../text/AppText';
 import { SeatsLabel } from '../SeatsLabel';
 
-const TIMES_WIDTH = 82;
+const TIMES_WIDTH = 90;
+const INDENT = 12;
 
 /** `isStacked` puts the film under its times, for large text. */
 type FilmLineProps = { stop: Stop; wording: Wording; textScale: number; isStacked: boolean };
 
+// One wrapping row with the times in its margin: nested rows take several layout passes on every tap.
 export function FilmLine({ stop, wording, textScale, isStacked }: FilmLineProps): ReactElement {
   const { showing, color, gapAfter } = stop;
-  const gap = gapAfter !== null && (
-    <AppText variant="caption" tone="secondary">
-      {wording.t('plan.gap', { minutes: gapAfter })}
-    </AppText>
-  );
 
   return (
-    <View className={`gap-x-2 pl-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
+    <View
+      className="flex-row flex-wrap items-center justify-end gap-x-2"
+      style={{ paddingLeft: INDENT + (isStacked ? 0 : TIMES_WIDTH * textScale) }}
+    >
       <View className="absolute inset-y-0.5 left-0 w-1 rounded-full" style={{ backgroundColor: color }} />
-      <View style={{ width: TIMES_WIDTH * textScale }}>
-        <AppText variant="smallFigure">{formatSpan(stop)}</AppText>
-        {!isStacked && gap}
-      </View>
-      <View
-        className={`flex-row flex-wrap content-start items-center justify-end gap-x-2 ${isStacked ? '' : 'flex-1'}`}
-      >
-        <AppText variant="control" className="w-full">
-          {wording.title(showing)}
+      <AppText variant="smallFigure" className={isStacked ? 'w-full' : 'absolute left-3 top-0'}>
+        {formatSpan(stop)}
+      </AppText>
+      <AppText variant="control" className="w-full">
+        {wording.title(showing)}
+      </AppText>
+      <AppText variant="caption" tone="secondary" className="shrink grow">
+        {wording.hall(showing)}
+      </AppText>
+      <SeatsLabel showing={showing} wording={wording} />
+      {gapAfter !== null && (
+        <AppText
+          variant="caption"
+          tone="secondary"
+          className={isStacked ? 'w-full' : 'absolute bottom-0 left-3'}
+        >
+          {wording.gap(gapAfter)}
         </AppText>
-        <AppText variant="caption" tone="secondary" className="shrink grow">
-          {wording.hall(showing)}
-        </AppText>
-        <SeatsLabel showing={showing} wording={wording} />
-      </View>
-      {isStacked && gap}
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { G, Text } from 'react-native-svg';
 
 import { HEAVY_FONT } from '@/lib/theme';
@@ -9,12 +9,7 @@ const MAX_LABELS = 7;
 
 type HourLabelsProps = { axis: Span; y: number; fontSize: number; color: string };
 
-export const HourLabels = memo(function HourLabels({
-  axis,
-  y,
-  fontSize,
-  color,
-}: HourLabelsProps): ReactElement {
+export function HourLabels({ axis, y, fontSize, color }: HourLabelsProps): ReactElement {
   const everyHours = Math.min(3, Math.ceil((axis.end - axis.start) / 60 / MAX_LABELS));
 
   return (
@@ -31,4 +26,4 @@ export const HourLabels = memo(function HourLabels({
       ))}
     </G>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { Combination } from '@cinema/planner';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
@@ -23,13 +23,7 @@ type PlanCardProps = {
   onOpen: (plan: Plan) => void;
 };
 
-export const PlanCard = memo(function PlanCard({
-  combination,
-  makePlan,
-  axis,
-  isChosen,
-  onOpen,
-}: PlanCardProps): ReactElement {
+export function PlanCard({ combination, makePlan, axis, isChosen, onOpen }: PlanCardProps): ReactElement {
   const wording = useWording();
   const textScale = useTextScale();
   const { hasLargeText } = useWindowShape();
@@ -66,4 +60,4 @@ export const PlanCard = memo(function PlanCard({
       <SaveButton plan={plan} />
     </View>
   );
-});
+}

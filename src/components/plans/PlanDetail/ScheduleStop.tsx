@@ -53,7 +53,7 @@ export function ScheduleStop({
             ))}
           </View>
           <AppText variant="note" tone="secondary" className="flex-1 py-1">
-            {t('plan.gap', { minutes: gapAfter })}
+            {wording.gap(gapAfter)}
           </AppText>
         </View>
       )}

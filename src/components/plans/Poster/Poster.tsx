@@ -48,7 +48,7 @@ export function Poster({ plan, width, ref, onLayout }: PosterProps): ReactElemen
                 {renderText(styles.note, wording.hall(showing))}
               </View>
             </View>
-            {gapAfter !== null && renderText(styles.gap, t('plan.gap', { minutes: gapAfter }))}
+            {gapAfter !== null && renderText(styles.gap, wording.gap(gapAfter))}
           </Fragment>
         ))}
       </View>

@@ -1,5 +1,3 @@
-import '@/lib/translations/i18n';
-
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar';
 import { openSettings } from 'expo-linking';

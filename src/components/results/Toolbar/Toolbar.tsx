@@ -1,6 +1,6 @@
 import { COUNT_FILTERS } from '@cinema/planner';
 import { useAtom, useAtomValue } from 'jotai';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { plannerStateAtom } from '@/atoms/plannerState';
@@ -18,7 +18,7 @@ const LINE = 'flex-row flex-wrap gap-x-1.5';
 
 type ToolbarProps = { onOpenFilms: () => void };
 
-export const Toolbar = memo(function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
+export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
   const { t } = useWording();
   const { isWide, isNarrow } = useWindowShape();
   const [view, setView] = useAtom(resultViewAtom);
@@ -94,4 +94,4 @@ export const Toolbar = memo(function Toolbar({ onOpenFilms }: ToolbarProps): Rea
       </View>
     </View>
   );
-});
+}
