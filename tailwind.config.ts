@@ -2,7 +2,7 @@ import type { Config } from 'tailwindcss';
 
 import { HEAVY_FONT, PALETTES } from './src/lib/theme';
 
-const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16];
+const SPACING_STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 6, 8, 9, 10, 11, 12];
 
 // Each of these sets variables on every element, which each restyle has to carry.
 const UNUSED_PLUGINS = [

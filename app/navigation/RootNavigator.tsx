@@ -31,7 +31,7 @@ type RootNavigatorProps = { startsAtHome: boolean };
 
 export function RootNavigator({ startsAtHome }: RootNavigatorProps): ReactElement {
   const { t } = useWording();
-  const { accent, page, card, label, hairline } = usePalette();
+  const { accent, page, card, label, divider } = usePalette();
   const stackOptions = useStackOptions();
 
   const colors = {
@@ -40,7 +40,7 @@ export function RootNavigator({ startsAtHome }: RootNavigatorProps): ReactElemen
     background: page,
     card,
     text: label,
-    border: hairline,
+    border: divider,
   };
 
   return (

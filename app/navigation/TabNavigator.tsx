@@ -1,7 +1,9 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Layer } from '@/components/layout/Layer';
 import { Glyph } from '@/components/text/Glyph';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
@@ -13,6 +15,9 @@ import { PlanNavigator } from './PlanNavigator';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+// A browser's Back retraces every step; Android's goes to the first tab.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
 
 function describeTab(title: string, glyph: 'film' | 'bookmark' | 'settings'): BottomTabNavigationOptions {
   return {
@@ -30,26 +35,29 @@ export function TabNavigator(): ReactElement {
   const { bottom } = useSafeAreaInsets();
 
   return (
-    <Tabs.Navigator
-      screenOptions={{
-        headerShown: false,
-        tabBarInactiveTintColor: secondary,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-      }}
-    >
-      <Tabs.Screen name="PlanTab" component={PlanNavigator} options={describeTab(t('tabs.plan'), 'film')} />
-      <Tabs.Screen
-        name="ArchiveTab"
-        component={ArchiveNavigator}
-        options={describeTab(t('tabs.archive'), 'bookmark')}
-      />
-      <Tabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={describeTab(t('tabs.settings'), 'settings')}
-      />
-    </Tabs.Navigator>
+    <Layer>
+      <Tabs.Navigator
+        backBehavior={BACK_BEHAVIOR}
+        screenOptions={{
+          headerShown: false,
+          tabBarInactiveTintColor: secondary,
+          tabBarAllowFontScaling: false,
+          tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        }}
+      >
+        <Tabs.Screen name="PlanTab" component={PlanNavigator} options={describeTab(t('tabs.plan'), 'film')} />
+        <Tabs.Screen
+          name="ArchiveTab"
+          component={ArchiveNavigator}
+          options={describeTab(t('tabs.archive'), 'bookmark')}
+        />
+        <Tabs.Screen
+          name="Settings"
+          component={SettingsScreen}
+          options={describeTab(t('tabs.settings'), 'settings')}
+        />
+      </Tabs.Navigator>
+    </Layer>
   );
 }

@@ -12,7 +12,7 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type RootRoutes = {
+type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   CinemaSearch: undefined;
   Details: undefined;

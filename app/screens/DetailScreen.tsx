@@ -6,6 +6,7 @@ import { chosenPlanAtom } from '@/atoms/chosenPlan';
 import { Page } from '@/components/layout/Page';
 import { PlanDetail } from '@/components/plans/PlanDetail/PlanDetail';
 import { PlanTitleBar } from '@/components/plans/PlanTitleBar';
+import { useStaleNotice } from '@/hooks/useStaleNotice';
 import { useWindowShape } from '@/hooks/useWindowShape';
 
 import type { ScreenProps } from '../navigation/routes';
@@ -14,6 +15,7 @@ export function DetailScreen({ navigation }: ScreenProps<'Detail'>): ReactElemen
   const { isWide } = useWindowShape();
   const isFocused = useIsFocused();
   const plan = useAtomValue(chosenPlanAtom);
+  const staleNotice = useStaleNotice();
 
   // Unfolded, Results shows the plan in its side pane.
   const shouldLeave = isFocused && (isWide || !plan);
@@ -25,7 +27,7 @@ export function DetailScreen({ navigation }: ScreenProps<'Detail'>): ReactElemen
     plan && (
       <Page>
         <PlanTitleBar plan={plan} onBack={navigation.goBack} />
-        <PlanDetail plan={plan} />
+        <PlanDetail plan={plan} stamp={staleNotice} />
       </Page>
     )
   );

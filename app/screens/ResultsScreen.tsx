@@ -1,5 +1,5 @@
 import { useAtomValue, useStore } from 'jotai';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import { chosenPlanAtom } from '@/atoms/chosenPlan';
 import { cinemaAtom } from '@/atoms/plannerState';
@@ -16,6 +16,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
   const { isWide } = useWindowShape();
   const store = useStore();
   const cinema = useAtomValue(cinemaAtom);
+  const wasWide = useRef(isWide);
   useDayLoading();
 
   // Reached by its address before a cinema was chosen.
@@ -25,7 +26,9 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
 
   // Folding takes the side pane away, so its plan becomes a screen.
   useEffect(() => {
-    if (!isWide && navigation.isFocused() && store.get(chosenPlanAtom)) navigation.navigate('Detail');
+    const hasFolded = wasWide.current && !isWide;
+    wasWide.current = isWide;
+    if (hasFolded && navigation.isFocused() && store.get(chosenPlanAtom)) navigation.navigate('Detail');
   }, [isWide, navigation, store]);
 
   function handleOpenPlan(plan: Plan): void {

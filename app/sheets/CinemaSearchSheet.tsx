@@ -30,7 +30,7 @@ export function CinemaSearchSheet({ navigation }: ScreenProps<'CinemaSearch'>): 
   }
 
   return (
-    <Sheet title={t('search.title')}>
+    <Sheet title={t('search.title')} subtitle={t('search.starHint')}>
       <View className="px-4 pb-1 pt-2">
         <SearchField label={t('search.field')} onSearch={setText} />
       </View>

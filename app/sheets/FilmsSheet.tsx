@@ -1,9 +1,10 @@
 import { useAtomValue } from 'jotai';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { cinemaAtom } from '@/atoms/plannerState';
 import { filmsOfDayAtom } from '@/atoms/results';
+import { dayLoadAtom } from '@/atoms/snapshot';
 import { PillButton } from '@/components/buttons/PillButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FilmMarkRow } from '@/components/films/FilmMarkRow';
@@ -19,6 +20,7 @@ export function FilmsSheet({ navigation }: ScreenProps<'Films'>): ReactElement {
   const wording = useWording();
   const cinema = useAtomValue(cinemaAtom);
   const films = useAtomValue(filmsOfDayAtom);
+  const isDayOpen = useAtomValue(dayLoadAtom) !== null;
   const { appliedMarks, getMode, setMode, clear, apply } = useMarkDraft();
 
   const { t } = wording;
@@ -31,6 +33,11 @@ export function FilmsSheet({ navigation }: ScreenProps<'Films'>): ReactElement {
     { title: t('films.showing'), items: films },
   ].filter(({ items }) => items.length > 0);
 
+  // Reached by its address: only Results loads the day.
+  useEffect(() => {
+    if (!isDayOpen) navigation.popTo('Tabs', { screen: 'PlanTab', params: { screen: 'Results' } });
+  }, [isDayOpen, navigation]);
+
   return (
     <Sheet
       title={t('films.title')}
@@ -42,7 +49,7 @@ export function FilmsSheet({ navigation }: ScreenProps<'Films'>): ReactElement {
         renderItem={(film) => <FilmMarkRow film={film} mode={getMode(film)} onChange={setMode} />}
         ListEmptyComponent={<EmptyState glyph="film-outline" message={t('films.none')} />}
       />
-      <View className="flex-row flex-wrap gap-2 border-t-[0.5px] border-hairline px-4 py-3">
+      <View className="flex-row flex-wrap gap-2 border-t-[0.5px] border-divider px-4 py-3">
         <PillButton label={t('films.clearAll')} className="grow" onPress={clear} />
         <PillButton
           isPrimary

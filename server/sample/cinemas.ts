@@ -1,6 +1,6 @@
 import type { Chain, Region } from '@cinema/showtimes';
 
-export type SampleCinema = { name: string; nameEn: string; region: Region; screens: number };
+type SampleCinema = { name: string; nameEn: string; region: Region; screens: number };
 
 /** All invented. A cinema's place in its list is its branch code, so new ones go at the end. */
 export const SAMPLE_CINEMAS: Record<Chain, readonly SampleCinema[]> = {

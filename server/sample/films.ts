@@ -1,4 +1,4 @@
-export type SampleFilm = {
+type SampleFilm = {
   title: string;
   titleEn: string;
   runtimeMin: number;

@@ -25,8 +25,8 @@ const PLAIN_CINEMA = { branch: INVENTED_BRANCH, name: '물레방아', nameEn: 'W
 
 /** `raw` sets fields by the chain's own names. */
 type Invented<Plain> = Partial<Plain> & { raw?: Record<string, unknown> };
-export type InventedShowing = Invented<typeof PLAIN_SHOWING>;
-export type InventedCinema = Invented<typeof PLAIN_CINEMA>;
+type InventedShowing = Invented<typeof PLAIN_SHOWING>;
+type InventedCinema = Invented<typeof PLAIN_CINEMA>;
 
 const SHOWING_ROWS: Record<Chain, (showing: typeof PLAIN_SHOWING) => object> = {
   A: (showing) => ({

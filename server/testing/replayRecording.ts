@@ -19,7 +19,7 @@ export type Recording = {
   cinemas?: { file: string; count: number };
 };
 
-export type Replay = RunningServer & { cinema: Cinema; date: string; now: () => number };
+type Replay = RunningServer & { cinema: Cinema; date: string; now: () => number };
 
 const MEGABOX_FILE = 'megabox-showings-and-cinemas-0059-2025-08-28.json';
 

@@ -16,7 +16,7 @@ export type SeenRequest = {
 };
 
 /** Returns a body to send with status 200, or nothing when it has taken over the response. */
-export type Answer = (request: SeenRequest, response: ServerResponse) => string | Buffer | void;
+type Answer = (request: SeenRequest, response: ServerResponse) => string | Buffer | void;
 
 export type StandIns = { origins: Record<Chain, string>; close: () => Promise<void> };
 

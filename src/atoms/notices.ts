@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 
 import { listenForProblems, type StorageProblem } from '@/storage/problems';
 
-export type Toast = {
+type Toast = {
   key:
     | 'storage.writeFailed'
     | 'search.full'

@@ -19,7 +19,7 @@ function isFresh({ fetchedAt }: FetchSnapshot, now: number): boolean {
 
 export const lastLoadAtom = atom<DayLoad | null>(null);
 
-export const dayKeyAtom = atom((get) => toSnapshotKey(get(cinemaAtom)?.id ?? '', get(dateAtom)));
+const dayKeyAtom = atom((get) => toSnapshotKey(get(cinemaAtom)?.id ?? '', get(dateAtom)));
 
 /** Null until the chosen cinema and date have been opened. */
 export const dayLoadAtom = atom((get) =>

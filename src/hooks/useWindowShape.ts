@@ -7,7 +7,7 @@ import { useTextScale } from './useTextScale';
 // Columns have this much slack for larger text before they need more width.
 const TEXT_SLACK = 1.3;
 
-export type WindowShape = { isWide: boolean; isNarrow: boolean; isShort: boolean; hasLargeText: boolean };
+type WindowShape = { isWide: boolean; isNarrow: boolean; isShort: boolean; hasLargeText: boolean };
 
 export function useWindowShape(): WindowShape {
   const { width, height } = useWindowDimensions();

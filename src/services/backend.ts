@@ -5,17 +5,22 @@ import {
   type ShowingsReply,
   showingsReplySchema,
 } from '@cinema/showtimes';
+import { Platform } from 'react-native';
 import type { z } from 'zod';
 
 // Empty means the address that served the web app.
 const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').trim().replace(/\/+$/, '');
 const TIMEOUT_MS = 10_000;
 
+if (!API_URL && Platform.OS !== 'web') {
+  throw new Error('A phone build needs the backend’s address in EXPO_PUBLIC_API_URL. See docs/phone.md.');
+}
+
 /** `unreachable`: no answer from the backend. `refused`: none from the chain. `unreadable`: nothing usable. */
 export type Failure = 'unreachable' | 'refused' | 'unreadable';
 
-export type Fetched<T> = { failure: Failure } | { failure: null; value: T };
-export type DayReply = Pick<ShowingsReply, 'fetchedAt' | 'showings'> & { status: 'ok' | 'partial' };
+type Fetched<T> = { failure: Failure } | { failure: null; value: T };
+type DayReply = Pick<ShowingsReply, 'fetchedAt' | 'showings'> & { status: 'ok' | 'partial' };
 
 async function request<T>(path: string, schema: z.ZodType<T>): Promise<T | null> {
   try {

@@ -4,8 +4,11 @@ import { captureRef } from 'react-native-view-shot';
 
 import { type Size, toImagePixels } from '@/utils/imageSize';
 
+/** `downloadName` is for browsers: on Android, a named capture is never cleaned up. */
+type ShareView = (view: View, size: Size, downloadName: string) => Promise<void>;
+
 /** Resolves also when the person cancels the share sheet. */
-export async function shareView(view: View, size: Size, name: string): Promise<void> {
+export const shareView: ShareView = async (view, size) => {
   const { width, height } = toImagePixels(size);
 
   // iOS takes points and Android pixels.
@@ -14,7 +17,6 @@ export async function shareView(view: View, size: Size, name: string): Promise<v
     format: 'png',
     width: width / pixelsPerUnit,
     height: height / pixelsPerUnit,
-    fileName: name,
   });
   await shareAsync(file, { mimeType: 'image/png', UTI: 'public.png' });
-}
+};

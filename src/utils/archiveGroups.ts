@@ -1,6 +1,6 @@
 import type { SavedPlan } from '@/lib/models';
 
-export type ArchiveGroup = { date: string; isPast: boolean; plans: SavedPlan[] };
+type ArchiveGroup = { date: string; isPast: boolean; plans: SavedPlan[] };
 
 /** Coming dates first, nearest on top; then past dates, latest on top. */
 export function groupByDate(plans: readonly SavedPlan[], openDate: string): ArchiveGroup[] {

@@ -2,7 +2,7 @@ import { CHAIN_NAMES, type Cinema, REGIONS } from '@cinema/showtimes';
 import { disassemble, getChoseong } from 'es-hangul';
 import memoize from 'lodash.memoize';
 
-export type RegionGroup = { region: string; cinemas: Cinema[] };
+type RegionGroup = { region: string; cinemas: Cinema[] };
 
 /** Syllables become their letters, so that a half-typed syllable already matches. */
 function toSpelling(text: string): string {

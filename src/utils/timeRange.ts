@@ -11,9 +11,11 @@ export function findPreset({ timeFrom, timeTo }: TimeRange): keyof typeof TIME_P
 
 /** Moves one end, and pushes the other along so that the range never ends before it starts. */
 export function moveRangeEnd(range: TimeRange, end: keyof TimeRange, minutes: number): TimeRange {
-  return end === 'timeFrom'
-    ? { timeFrom: minutes, timeTo: Math.max(range.timeTo, minutes) }
-    : { timeFrom: Math.min(range.timeFrom, minutes), timeTo: minutes };
+  if (end === 'timeFrom') return { timeFrom: minutes, timeTo: Math.max(range.timeTo, minutes) };
+
+  // "From 20:00 to 01:00" ends on the night after.
+  const timeTo = minutes < range.timeFrom ? fromClockFace(end, minutes) : minutes;
+  return { timeFrom: Math.min(range.timeFrom, timeTo), timeTo };
 }
 
 /** A phone's picker stops at 23:59, so its small hours mean the night after. A start of 00:00 stays. */

@@ -31,6 +31,9 @@ export type Wording = {
   hall: (showing: Showing) => string;
   seats: (showing: Showing) => string;
   gap: (minutes: number) => string;
+
+  /** The number of films, and the waiting. */
+  totals: (plan: Plan) => string[];
   summary: (plan: Plan) => string;
   date: (date: string, style: 'long' | 'short' | 'full') => string;
 
@@ -46,7 +49,9 @@ export function createWording(t: TFunction, language: Language): Wording {
   const pickName = (korean: string, english?: string): string => (language === 'en' && english) || korean;
   const tags = { 자막: t('plan.subtitled'), 더빙: t('plan.dubbed') };
 
-  // Every card repeats these, and i18next takes longer to fill one in than React takes to draw it.
+  // Every card repeats these, and i18next is slow to fill them in.
+  const describeCount = memoize((films: number) => t('plan.filmCount', { films }));
+  const describeWait = memoize((minutes: number) => t('plan.waiting', { minutes }));
   const describeScreen = memoize((number: string) => t('plan.screen', { number }));
   const describeSeats = memoize((count: number) => t('plan.seats', { count }));
 
@@ -71,8 +76,8 @@ export function createWording(t: TFunction, language: Language): Wording {
       return seatsLeft === null ? t('plan.seatsUnknown') : describeSeats(seatsLeft);
     },
     gap: memoize((minutes) => t('plan.gap', { minutes })),
-    summary: ({ showings, totalWaitMin }) =>
-      t('plan.summary', { films: showings.length, minutes: totalWaitMin }),
+    totals: ({ showings, totalWaitMin }) => [describeCount(showings.length), describeWait(totalWaitMin)],
+    summary: (plan) => joinFacts(...wording.totals(plan)),
 
     // The names come from the translations, since Hermes has only part of Intl.
     date(date, style) {

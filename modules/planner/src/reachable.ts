@@ -1,7 +1,7 @@
 import type { Problem } from './problem';
 
 /** Step indexes before which nothing can follow a plan, so that no cost table is filled further back. */
-export type FirstReachable = { byFilmCount: number[]; byFilmSeen: Uint16Array };
+type FirstReachable = { byFilmCount: number[]; byFilmSeen: Uint16Array };
 
 export function listFirstReachable({ steps, mostFilms, filmsInDay }: Problem): FirstReachable {
   const byFilmCount = [0];

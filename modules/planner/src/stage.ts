@@ -1,7 +1,7 @@
 import type { Step } from './problem';
 
 /** For a plan at some stage, what finishing it costs at the least. Each array is by step index. */
-export type CostTable = {
+type CostTable = {
   /** If that step is taken next. */
   leastVia: Float64Array;
 

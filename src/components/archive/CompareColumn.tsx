@@ -5,14 +5,10 @@ import Svg, { G, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { formatSpan, listStops, type Span } from '@/utils/plans';
+import { listStops, type Span } from '@/utils/plans';
 import { createPlanSentence } from '@/utils/planText';
 
-import { AppText } from '../text/AppText';
-
-// The minutes of a bar that one line of text takes, and those that the times take.
-const MINUTES_PER_LINE = 18;
-const MINUTES_FOR_TIMES = 24;
+import { CompareLabel } from './CompareLabel';
 
 type CompareColumnProps = { plan: Plan; axis: Span; pointsPerMinute: number };
 
@@ -43,21 +39,8 @@ export function CompareColumn({ plan, axis, pointsPerMinute }: CompareColumnProp
         ))}
       </Svg>
       {bars.map(({ stop, top, height }) => (
-        <View
-          key={stop.showing.id}
-          className="absolute inset-x-0 overflow-hidden pl-2 pr-0.5 pt-1"
-          style={{ top, height }}
-        >
-          <AppText variant="tick">{formatSpan(stop)}</AppText>
-          <AppText
-            variant="caption"
-            numberOfLines={Math.max(
-              1,
-              Math.floor((stop.end - stop.start - MINUTES_FOR_TIMES) / MINUTES_PER_LINE),
-            )}
-          >
-            {wording.title(stop.showing)}
-          </AppText>
+        <View key={stop.showing.id} className="absolute inset-x-0 overflow-hidden" style={{ top, height }}>
+          <CompareLabel stop={stop} />
         </View>
       ))}
     </View>

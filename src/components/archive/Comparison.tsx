@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { SavedPlan } from '@/lib/models';
-import { toPlanSpan } from '@/utils/plans';
+import { matchColors, toPlanSpan } from '@/utils/plans';
 import { createAxis, listTicks } from '@/utils/timeAxis';
 
 import { AppText } from '../text/AppText';
@@ -43,7 +43,7 @@ export function Comparison({ plans }: ComparisonProps): ReactElement {
                 {wording.date(plan.date, 'short')}
               </AppText>
               <AppText variant="caption" tone="accent" className="font-semibold">
-                {wording.summary(plan).replace(' · ', '\n')}
+                {wording.totals(plan).join('\n')}
               </AppText>
             </View>
           ))}
@@ -54,7 +54,7 @@ export function Comparison({ plans }: ComparisonProps): ReactElement {
               <View
                 key={tick}
                 aria-hidden
-                className="absolute inset-x-0 border-t-[0.5px] border-hairline"
+                className="absolute inset-x-0 border-t-[0.5px] border-divider"
                 style={{ top: (tick - axis.start) * pointsPerMinute }}
               >
                 <AppText variant="tick" tone="secondary">
@@ -63,7 +63,7 @@ export function Comparison({ plans }: ComparisonProps): ReactElement {
               </View>
             ))}
             <View className="flex-row gap-1" style={columns}>
-              {plans.map((plan) => (
+              {matchColors(plans).map((plan) => (
                 <CompareColumn key={plan.id} plan={plan} axis={axis} pointsPerMinute={pointsPerMinute} />
               ))}
             </View>

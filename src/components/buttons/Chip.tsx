@@ -14,7 +14,7 @@ export function Chip({
   className = '',
   ...props
 }: ChipProps): ReactElement {
-  const look = isOn ? 'border-accent bg-tint' : 'border-hairline bg-card';
+  const look = isOn ? 'border-accent bg-tint' : 'border-divider bg-card';
   return (
     <Tappable
       role={role}

@@ -1,6 +1,6 @@
 import { useAtom } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,9 @@ export function ToastHost(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
+
+    // It would cover the toast.
+    Keyboard.dismiss();
     const timer = setTimeout(() => setToast(null), toast.onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, setToast]);

@@ -1,6 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Divider } from '../layout/Divider';
 import { SectionTitle } from '../layout/SectionTitle';
 import { AppText } from '../text/AppText';
 
@@ -14,7 +15,7 @@ export function Group({ title, note, children }: GroupProps): ReactElement {
       <View className="overflow-hidden rounded-group bg-card">
         {Children.toArray(children).map((row, index) => (
           <Fragment key={(row as ReactElement).key}>
-            {index > 0 && <View className="ml-4 h-[0.5px] bg-hairline" />}
+            {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}

@@ -10,7 +10,7 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
   return (
     <Row label={label} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <View
-        className={`my-2 w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-accent' : 'items-start bg-hairline'}`}
+        className={`my-2 w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-accent' : 'items-start bg-divider'}`}
       >
         <View className="size-6 rounded-full bg-white" />
       </View>

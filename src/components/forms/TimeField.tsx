@@ -40,6 +40,8 @@ export function TimeField({ label, end, minutes, onChange }: TimeFieldProps): Re
           mode="time"
           display="spinner"
           is24Hour
+          // iOS takes its clock style from the locale alone.
+          locale="en-GB"
           timeZoneName="UTC"
           value={new Date(PICKER_DAY + (minutes % DAY_MINUTES) * MINUTE_MS)}
           onValueChange={handlePick}

@@ -1,9 +1,10 @@
 import { parseSeoulTime } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { plannerStateAtom, stripDateAtom, stripDatesAtom } from '@/atoms/plannerState';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import { joinFacts } from '@/utils/wording';
 
@@ -12,6 +13,7 @@ import { AppText } from '../text/AppText';
 
 export function DateStrip(): ReactElement {
   const wording = useWording();
+  const { hasLargeText } = useWindowShape();
   const dates = useAtomValue(stripDatesAtom);
   const chosenDate = useAtomValue(stripDateAtom);
   const updateState = useSetAtom(plannerStateAtom);
@@ -20,33 +22,33 @@ export function DateStrip(): ReactElement {
 
   // Seven 44 pt days need 308 pt, so on the smallest phones the strip reaches into the margins.
   return (
-    <View className="w-full min-w-[312px] self-center overflow-hidden rounded-group bg-card">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="grow">
-        <View role="radiogroup" aria-label={t('home.date')} className="grow flex-row justify-evenly py-2">
-          {dates.map((date, index) => {
-            const { weekday, day } = parseSeoulTime(date);
-            const isChosen = date === chosenDate;
-            const tone = isChosen ? 'inverse' : index === 0 ? 'accent' : 'label';
-            return (
-              <Tappable
-                key={date}
-                role="radio"
-                aria-checked={isChosen}
-                aria-label={joinFacts(wording.date(date, 'long'), index === 0 && t('dates.today'))}
-                className={`items-center rounded-[10px] px-1.5 py-1.5 ${isChosen ? 'bg-accent' : 'bg-transparent'}`}
-                onPress={() => updateState({ date })}
-              >
-                <AppText variant="tick" tone={tone} className="uppercase">
-                  {t('dates.shortWeekdays', { returnObjects: true })[weekday - 1]}
-                </AppText>
-                <AppText variant="figure" tone={tone}>
-                  {day}
-                </AppText>
-              </Tappable>
-            );
-          })}
-        </View>
-      </ScrollView>
+    <View
+      role="radiogroup"
+      aria-label={t('home.date')}
+      className="w-full min-w-[312px] flex-row flex-wrap justify-evenly self-center rounded-group bg-card py-2"
+    >
+      {dates.map((date, index) => {
+        const { weekday, day } = parseSeoulTime(date);
+        const isChosen = date === chosenDate;
+        const tone = isChosen ? 'inverse' : index === 0 ? 'accent' : 'label';
+        return (
+          <Tappable
+            key={date}
+            role="radio"
+            aria-checked={isChosen}
+            aria-label={joinFacts(wording.date(date, 'long'), index === 0 && t('dates.today'))}
+            className={`items-center rounded-[10px] py-1.5 ${hasLargeText ? 'w-[23%]' : ''} ${isChosen ? 'bg-accent' : 'bg-transparent'}`}
+            onPress={() => updateState({ date })}
+          >
+            <AppText variant="tick" tone={tone} className="uppercase">
+              {t('dates.shortWeekdays', { returnObjects: true })[weekday - 1]}
+            </AppText>
+            <AppText variant="figure" tone={tone}>
+              {day}
+            </AppText>
+          </Tappable>
+        );
+      })}
     </View>
   );
 }

@@ -12,9 +12,8 @@ export function AdSlot(): ReactElement {
 
   return (
     <View
-      testID="ad-slot"
       aria-hidden
-      className="items-center justify-center border-t-[0.5px] border-hairline"
+      className="items-center justify-center border-t-[0.5px] border-divider"
       style={{ height: AD_SLOT_HEIGHT }}
     >
       <AppText variant="caption" tone="secondary">

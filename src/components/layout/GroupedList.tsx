@@ -57,7 +57,7 @@ export function GroupedList<T>({
       {...LIST_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+
       {...props}
     />
   );

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Divider } from './Divider';
+
 type ListCellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
 
 /** One row of a group in a virtualised list, where no view wraps the whole group. */
@@ -9,7 +11,7 @@ export function ListCell({ isFirst, isLast, children }: ListCellProps): ReactEle
     <View
       className={`overflow-hidden bg-card ${isFirst ? 'rounded-t-group' : ''} ${isLast ? 'rounded-b-group' : ''}`}
     >
-      {!isFirst && <View className="ml-4 h-[0.5px] bg-hairline" />}
+      {!isFirst && <Divider />}
       {children}
     </View>
   );

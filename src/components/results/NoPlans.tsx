@@ -8,6 +8,7 @@ import { dateAtom, plannerStateAtom } from '@/atoms/plannerState';
 import { dayLoadAtom, hasDayPassedAtom } from '@/atoms/snapshot';
 import { tuningAtom } from '@/atoms/tuning';
 import { useWording } from '@/hooks/useWording';
+import type { Change } from '@/utils/changes';
 import type { EmptyResult } from '@/utils/emptyResult';
 
 import { PillButton } from '../buttons/PillButton';
@@ -30,10 +31,14 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
   const { t } = wording;
   const chain = wording.chain(cinema.chain);
 
+  function describeChange({ kind, amount, unmarked = [] }: Change): string {
+    return t(`fixes.${kind}`, { amount, film: unmarked.map(wording.title).join() });
+  }
+
   if (hasDayPassed || empty?.cause === 'dayOver') {
     const isBeforeToday = date < today;
     return (
-      <EmptyState glyph="moon-outline" message={t('empty.dayOver')}>
+      <EmptyState glyph="moon-outline" message={t(hasDayPassed ? 'empty.dayPassed' : 'empty.dayOver')}>
         <PillButton
           label={t(isBeforeToday ? 'empty.planToday' : 'empty.planTomorrow')}
           onPress={() => updateState({ date: isBeforeToday ? today : addDays(today, 1) })}
@@ -57,15 +62,11 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
       glyph="film-outline"
       message={t(`empty.${empty.cause}`, { chain, films, limit: empty.maxFilms })}
     >
-      {empty.fixes.map(({ kind, tuning, film }) => (
+      {empty.fixes.map(({ changes, tuning }, index) => (
         <PillButton
-          key={`${kind} ${film?.filmId}`}
+          key={index}
           testID="fix"
-          label={t(`fixes.${kind}`, {
-            minutes: tuning.state.breakMin,
-            films: tuning.state.maxFilms,
-            film: film && wording.title(film),
-          })}
+          label={changes.map(describeChange).join('\n+ ')}
           onPress={() => setTuning(tuning)}
         />
       ))}

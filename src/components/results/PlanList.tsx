@@ -1,5 +1,5 @@
 import { type Combination, MAX_RESULTS } from '@cinema/planner';
-import { type Cinema, isSampleCinema } from '@cinema/showtimes';
+import type { Cinema } from '@cinema/showtimes';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
@@ -77,10 +77,10 @@ export function PlanList({
           {results && <ShortCountSwitch />}
           {count > 0 && (
             <AppText variant="note" tone="secondary">
-              <LiveText testID="result-count" variant="note" tone="secondary">
+              <LiveText variant="note" tone="secondary">
                 {status}
               </LiveText>{' '}
-              {t(isSampleCinema(cinema) ? 'common.sampleNotice' : 'results.mayChange')}
+              {t('results.mayChange')}
             </AppText>
           )}
         </View>

@@ -3,9 +3,11 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { todayAtom } from '@/atoms/clock';
-import { dateAtom } from '@/atoms/plannerState';
-import { dayLoadAtom, loadDayAtom, snapshotAtom } from '@/atoms/snapshot';
+import { plannerStateAtom } from '@/atoms/plannerState';
+import { dayLoadAtom, hasDayPassedAtom, loadDayAtom, snapshotAtom } from '@/atoms/snapshot';
 import { useWording } from '@/hooks/useWording';
+import { formatSpan } from '@/utils/plans';
+import { findPreset } from '@/utils/timeRange';
 import { joinFacts } from '@/utils/wording';
 
 import { RoundButton } from '../buttons/RoundButton';
@@ -15,25 +17,27 @@ type ResultsTitleBarProps = { cinema: Cinema; onBack: () => void };
 
 export function ResultsTitleBar({ cinema, onBack }: ResultsTitleBarProps): ReactElement {
   const wording = useWording();
-  const date = useAtomValue(dateAtom);
+  const { date, timeFrom, timeTo } = useAtomValue(plannerStateAtom);
+  const hasDayPassed = useAtomValue(hasDayPassedAtom);
   const today = useAtomValue(todayAtom);
   const snapshot = useAtomValue(snapshotAtom);
   const isLoading = useAtomValue(dayLoadAtom)?.isLoading;
   const loadDay = useSetAtom(loadDayAtom);
 
   const { t } = wording;
+  const range = findPreset({ timeFrom, timeTo }) !== 'allDay' && formatSpan({ start: timeFrom, end: timeTo });
   const fetched = snapshot && t('results.fetched', { time: wording.instant(snapshot.fetchedAt, today) });
 
   return (
     <TitleBar
       title={wording.date(date, 'long')}
-      subtitle={joinFacts(wording.cinema(cinema), fetched)}
+      subtitle={joinFacts(wording.cinema(cinema), range, fetched)}
       action={
         <RoundButton
           glyph="refresh"
           label={t('results.refresh')}
           aria-busy={isLoading}
-          disabled={isLoading}
+          disabled={isLoading || hasDayPassed}
           onPress={() => loadDay('refresh')}
         />
       }

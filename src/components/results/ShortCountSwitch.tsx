@@ -24,7 +24,7 @@ export function ShortCountSwitch(): ReactElement | null {
         {t(view.showAllOfCount ? 'results.mayHaveRoom' : 'results.noRoom')}
       </AppText>
       <SwitchRow
-        label={t('results.showAll', { films })}
+        label={t('fixes.showAllOfCount', { amount: films })}
         isOn={view.showAllOfCount}
         onChange={(showAllOfCount) => setTuning({ ...tuning, view: { ...view, showAllOfCount } })}
       />

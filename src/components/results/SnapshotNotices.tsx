@@ -2,9 +2,9 @@ import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { todayAtom } from '@/atoms/clock';
 import { plannerStateAtom } from '@/atoms/plannerState';
-import { dayLoadAtom, isStaleAtom, snapshotAtom } from '@/atoms/snapshot';
+import { dayLoadAtom, snapshotAtom } from '@/atoms/snapshot';
+import { useStaleNotice } from '@/hooks/useStaleNotice';
 import { useWording } from '@/hooks/useWording';
 import { isDayPassOn } from '@/utils/tuning';
 
@@ -17,8 +17,7 @@ export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement 
   const wording = useWording();
   const snapshot = useAtomValue(snapshotAtom);
   const failure = useAtomValue(dayLoadAtom)?.failure;
-  const isStale = useAtomValue(isStaleAtom);
-  const today = useAtomValue(todayAtom);
+  const staleNotice = useStaleNotice();
   const state = useAtomValue(plannerStateAtom);
   if (!snapshot) return null;
 
@@ -34,9 +33,7 @@ export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement 
           <FailureActions chain={cinema.chain} />
         </Notice>
       )}
-      {isStale && (
-        <Notice message={t('results.stale', { time: wording.instant(snapshot.fetchedAt, today) })} />
-      )}
+      {staleNotice && <Notice message={staleNotice} />}
       {snapshot.status === 'partial' && <Notice message={t('results.partial', { chain })} />}
       {isDayPassOn(state) && (
         <Notice message={t(hasUnknownPass() ? 'results.passUnknown' : 'results.passOnly', { chain })} />

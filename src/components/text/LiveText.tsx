@@ -7,9 +7,9 @@ type LiveTextProps = ComponentProps<typeof AppText> & { children: string };
 
 /** Text that a screen reader announces when it changes. */
 export function LiveText(props: LiveTextProps): ReactElement {
-  // iOS has no live regions.
+  // On a phone, text is never a live region.
   useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(props.children);
+    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(props.children);
   }, [props.children]);
 
   return <AppText aria-live="polite" {...props} />;

@@ -1,27 +1,22 @@
-import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive';
-import { useWording } from '@/hooks/useWording';
+import { useSaveAction } from '@/hooks/useSaveAction';
 import type { Plan } from '@/lib/models';
-import { toPlanKey } from '@/utils/plans';
 
 import { GlyphButton } from '../../buttons/GlyphButton';
 
 type SaveButtonProps = { plan: Plan };
 
 export function SaveButton({ plan }: SaveButtonProps): ReactElement {
-  const { t } = useWording();
-  const isSaved = useAtomValue(savedPlanKeysAtom).has(toPlanKey(plan));
-  const savePlan = useSetAtom(savePlanAtom);
+  const { glyph, label, save } = useSaveAction(plan);
 
   return (
     <GlyphButton
-      glyph={isSaved ? 'bookmark' : 'bookmark-outline'}
-      label={t(isSaved ? 'plan.savedInArchive' : 'plan.saveToArchive')}
+      glyph={glyph}
+      label={label}
       tone="accent"
       className="absolute right-0.5 top-0.5"
-      onPress={() => savePlan(plan)}
+      onPress={save}
     />
   );
 }

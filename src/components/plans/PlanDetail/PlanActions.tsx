@@ -1,15 +1,14 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive';
 import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/calendar';
 import { toastAtom } from '@/atoms/notices';
+import { useSaveAction } from '@/hooks/useSaveAction';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { copyText } from '@/services/clipboard';
-import { toPlanKey } from '@/utils/plans';
 import { createPlanText } from '@/utils/planText';
 
 import { PosterShare } from '../Poster/PosterShare';
@@ -24,8 +23,7 @@ type PlanActionsProps = { plan: Plan; onDelete?: () => void };
 export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement {
   const wording = useWording();
   const textScale = useTextScale();
-  const isSaved = useAtomValue(savedPlanKeysAtom).has(toPlanKey(plan));
-  const savePlan = useSetAtom(savePlanAtom);
+  const saving = useSaveAction(plan);
   const addToCalendar = useSetAtom(addPlanToCalendarAtom);
   const showToast = useSetAtom(toastAtom);
   const [isSharing, setIsSharing] = useState(false);
@@ -63,10 +61,10 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
             <ActionTile glyph="trash-outline" label={t('archive.delete')} onPress={onDelete} />
           ) : (
             <ActionTile
-              glyph={isSaved ? 'bookmark' : 'bookmark-outline'}
-              label={t(isSaved ? 'plan.savedShort' : 'plan.save')}
-              fullLabel={t(isSaved ? 'plan.savedInArchive' : 'plan.saveToArchive')}
-              onPress={() => savePlan(plan)}
+              glyph={saving.glyph}
+              label={t(saving.isSaved ? 'plan.savedShort' : 'plan.save')}
+              fullLabel={saving.label}
+              onPress={saving.save}
             />
           )}
           <ActionTile glyph="image-outline" label={t('plan.shareImage')} onPress={() => setIsSharing(true)} />

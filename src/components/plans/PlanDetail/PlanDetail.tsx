@@ -13,7 +13,7 @@ import { PlanActions } from './PlanActions';
 import { ScheduleStop } from './ScheduleStop';
 
 /** With `onDelete` it is a saved plan, and Delete takes the place of Save. */
-type PlanDetailProps = { plan: Plan; stamp?: string; isPane?: boolean; onDelete?: () => void };
+type PlanDetailProps = { plan: Plan; stamp: string | null; isPane?: boolean; onDelete?: () => void };
 
 export function PlanDetail({ plan, stamp, isPane, onDelete }: PlanDetailProps): ReactElement {
   const { t } = useWording();

@@ -30,7 +30,7 @@ export function Poster({ plan, width, ref, onLayout }: PosterProps): ReactElemen
   const styles = createPosterStyles(width);
 
   return (
-    <View ref={ref} testID="poster" collapsable={false} style={styles.page} onLayout={onLayout}>
+    <View ref={ref} collapsable={false} style={styles.page} onLayout={onLayout}>
       {renderText(styles.heading, wording.date(plan.date, 'full'))}
       {renderText(styles.note, wording.cinema(plan.cinema))}
       {renderText(styles.note, wording.summary(plan))}

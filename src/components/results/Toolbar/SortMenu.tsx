@@ -61,7 +61,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
         >
           <Theme>
             <ScrollView
-              className="absolute z-10 rounded-group border-[0.5px] border-hairline"
+              className="absolute z-10 rounded-group border-[0.5px] border-divider"
               style={[corner, room]}
             >
               <View role="radiogroup">

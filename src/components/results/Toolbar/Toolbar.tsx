@@ -71,7 +71,7 @@ export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
 
   if (isWide) {
     return (
-      <View testID="toolbar">
+      <View>
         {sort}
         {count}
         <BreakStepper />
@@ -81,7 +81,7 @@ export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
     );
   }
   return (
-    <View testID="toolbar">
+    <View>
       <View className={LINE}>
         {sort}
         {isNarrow ? films : count}
