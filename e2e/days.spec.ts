@@ -45,7 +45,8 @@ test('a restart offline shows the stale snapshot and keeps a break of 0', async 
   await page.reload();
   await expect(page.getByText('CGV showtimes could not be loaded')).toBeVisible();
   await expect(page.getByText('Stale: fetched 08:00')).toBeVisible();
-  await expect(app.card('12:00 Z')).toBeVisible();
+  await app.card('12:00 Z').click();
+  await expect(page.getByTestId('plan-detail')).toContainText('Stale: fetched 08:00');
 });
 
 test('a slow reply for an earlier cinema is never shown', async ({ app, page }) => {

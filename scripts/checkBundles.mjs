@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import { runExpo } from './expo.mjs';
 
+process.env.EXPO_PUBLIC_API_URL ??= 'https://backend.invalid';
 runExpo('export --platform ios --platform android --no-bytecode --source-maps --output-dir dist/native');
 
 for (const platform of ['ios', 'android']) {

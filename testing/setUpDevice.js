@@ -1,5 +1,8 @@
 require('react-native-gesture-handler/jestSetup');
 
+// No test reaches it: each one that fetches replaces `fetch`.
+process.env.EXPO_PUBLIC_API_URL = 'https://backend.invalid';
+
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // Each test starts on an empty disk: expo-file-system's own in-memory one.

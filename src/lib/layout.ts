@@ -11,6 +11,3 @@ export const MARGIN = 16;
 export const TAB_BAR_HEIGHT = 56;
 export const AD_SLOT_HEIGHT = 50;
 export const SHARED_IMAGE_PIXELS = 1080;
-
-/** For every FlashList: new data never shifts the scroll, and few rows are drawn ahead, as each change redraws them. */
-export const LIST_PROPS = { maintainVisibleContentPosition: { disabled: true }, drawDistance: 60 };

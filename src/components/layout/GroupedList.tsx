@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
 
-import { LIST_PROPS, MARGIN } from '@/lib/layout';
+import { MARGIN } from '@/lib/layout';
 
 import { ListCell } from './ListCell';
+import { LIST_PROPS } from './listProps';
 import { SectionTitle } from './SectionTitle';
 
 const CONTENT_STYLE = { paddingHorizontal: MARGIN, paddingBottom: MARGIN };

@@ -8,10 +8,10 @@ import { View } from 'react-native';
 import type { Results } from '@/atoms/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshot';
 import { useWording } from '@/hooks/useWording';
-import { LIST_PROPS } from '@/lib/layout';
 import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans';
 
+import { LIST_PROPS } from '../layout/listProps';
 import { PlanCard } from '../plans/PlanCard/PlanCard';
 import { AppText } from '../text/AppText';
 import { LiveText } from '../text/LiveText';

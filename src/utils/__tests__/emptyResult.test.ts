@@ -35,9 +35,12 @@ function search({ showings, must = [], exclude = [], countFilter = 'all', hour, 
   return { ...explainEmptyResult({ day, showings, tuning, notBefore, conflictFilmIds }), plan };
 }
 
-function describeFix({ kind, tuning: { state }, film }) {
-  const detail = { shorterBreak: state.breakMin, moreFilms: state.maxFilms, unmark: film?.filmId }[kind];
-  return detail === undefined ? kind : `${kind} ${detail}`;
+function describeFix({ changes }) {
+  return changes
+    .map(({ kind, amount, unmarked = [] }) =>
+      [kind, amount ?? [], unmarked.map(({ filmId }) => filmId)].flat().join(' '),
+    )
+    .join(' + ');
 }
 
 test.each([
@@ -54,7 +57,13 @@ test.each([
   ['a pair left that a mark rules out', 'noFit', [], { showings: [X, Y], hour: 9, exclude: ['Y'] }],
   ['a later date with no pair', 'noFit', [], { showings: [X, DURING_X] }],
   ['a must-see with no partner', 'noFit', [], { showings: [X, DURING_X], must: ['X'] }],
-  ['a must-see that is not showing', 'noShowing', ['Z'], { showings: [X, Y], must: ['X', 'Z'] }],
+  ['must-sees that are not showing', 'absent', ['P', 'Q'], { showings: [X, Y], must: ['X', 'P', 'Q'] }],
+  [
+    'a morning range at noon',
+    'rangeOver',
+    ['X'],
+    { showings: [X, Y, Z], must: ['X'], hour: 12, ...TIME_PRESETS.morning },
+  ],
   ['a must-see that has started', 'noShowing', ['X'], { showings: [X, Y, Z], must: ['X'], hour: 11 }],
   [
     'more must-sees than a plan holds',
@@ -96,8 +105,28 @@ test.each([
     { showings: [X, DURING_X, Y], must: ['X', 'W', 'Y'] },
   ],
   ['an excluded film back', ['unmark Y'], { showings: [X, Y], exclude: ['Y'] }],
-  ['all absent must-sees at once', ['unmarkAbsent'], { showings: [X, Y], must: ['X', 'P', 'Q'] }],
-  ['clearing the marks when no single one helps', ['unmarkAll'], { showings: [X, Y], exclude: ['X', 'Y'] }],
+  ['all absent must-sees at once', ['unmarkAbsent P Q'], { showings: [X, Y], must: ['X', 'P', 'Q'] }],
+  [
+    'two changes at once when no single one helps',
+    ['unmark X + unmark Y'],
+    { showings: [X, Y], exclude: ['X', 'Y'] },
+  ],
+  [
+    'only what old marks and an old count need',
+    ['shorterBreak 15 + anyCount + unmarkAbsent P Q'],
+    {
+      showings: [X, showing('Y', '12:17-14:00')],
+      must: ['X', 'P', 'Q'],
+      countFilter: '4plus',
+      breakMin: 30,
+      excludeSoldOut: true,
+    },
+  ],
+  [
+    'all pairs first, for two must-sees with room after them',
+    ['showAllOfCount 2', 'anyCount', 'unmark X'],
+    { showings: [X, Y, Z], must: ['X', 'Y'], countFilter: '2' },
+  ],
   [
     'only the first three of four changes',
     ['shorterBreak 5', 'allDay', 'showSoldOut'],

@@ -1,0 +1,76 @@
+import { showing } from '../testing/timetables';
+import { expect, test } from './moviegoer';
+
+// One opening film, and twenty that can only follow it: each plan waits five minutes more than the last.
+const DAY = [
+  showing('X', '10:00-12:00'),
+  ...Array.from({ length: 20 }, (_, film) =>
+    showing(`F${film}`, `${13 + Math.floor(film / 12)}:${String((film % 12) * 5).padStart(2, '0')}-18:00`),
+  ),
+];
+
+test('Space and Enter press controls', async ({ app }) => {
+  await app.open(DAY);
+  await app.choose('CGV Riverside');
+  await app.button('Plan').press('Enter');
+  await app.radio('2').press('Space');
+  await expect(app.radio('2')).toBeChecked();
+  await app.card('F0').press('Enter');
+  await expect(app.button('Copy text')).toBeVisible();
+});
+
+test('Tab visits every plan in order, down the list and back up', async ({ app, page }) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.card('F0,').focus();
+  const down = Array.from({ length: 19 }, (_, index) => ['Tab', index + 1]);
+  const up = Array.from({ length: 19 }, (_, index) => ['Shift+Tab', 18 - index]);
+  for (const [key, film] of [...down, ...up]) {
+    await page.keyboard.press(key);
+    await expect(app.card(`F${film},`)).toBeAttached();
+    await page.keyboard.press(key);
+    await expect(app.card(`F${film},`)).toBeFocused();
+  }
+});
+
+test('a sheet takes the focus, keeps it from the tabs, and gives it back on Escape', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.button('Search cinemas').press('Enter');
+  await expect(app.button('Close')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[role=tab]:focus')).toHaveCount(0);
+  await page.getByRole('textbox').press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.button('Search cinemas')).toBeFocused();
+});
+
+test('the browser’s Back and Forward retrace every step', async ({ app, page }) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.card('F0').click();
+  await app.tab('Archive').click();
+  await app.tab('Settings').click();
+  for (const landmark of [
+    page.getByText('Save plans from results.'),
+    app.button('Copy text'),
+    app.card('F0'),
+    app.button('Plan'),
+  ]) {
+    await page.goBack();
+    await expect(landmark).toBeVisible();
+  }
+  await page.goForward();
+  await expect(app.card('F0')).toBeVisible();
+});
+
+test('reloading on the films sheet comes back to the results', async ({ app, page }) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.button('Films').click();
+  await expect(page).toHaveURL(/films$/);
+  await page.reload();
+  await expect(app.card('F0')).toBeVisible();
+});

@@ -1,0 +1,33 @@
+import { type ReactElement, type RefObject, useLayoutEffect } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+type OrderedCellProps = ViewProps & { ref: RefObject<View & HTMLElement>; style: { top: number } };
+
+// Moving an element takes its focus away, so the others move around the focused one.
+function sortCells(parent: HTMLElement): void {
+  const cells = ([...parent.children] as HTMLElement[]).sort(
+    (a, b) => parseFloat(a.style.top) - parseFloat(b.style.top),
+  );
+  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const fixed = focused < 0 ? Math.floor(cells.length / 2) : focused;
+  for (let i = fixed + 1; i < cells.length; i++) {
+    if (cells[i - 1]!.nextSibling !== cells[i]) cells[i - 1]!.after(cells[i]!);
+  }
+  for (let i = fixed - 1; i >= 0; i--) {
+    if (cells[i + 1]!.previousSibling !== cells[i]) cells[i + 1]!.before(cells[i]!);
+  }
+}
+
+/** FlashList reuses cells in any order, while Tab and screen readers follow the document's. */
+export function OrderedCell({ ref, ...props }: OrderedCellProps): ReactElement {
+  const { top } = props.style;
+
+  useLayoutEffect(() => sortCells(ref.current.parentElement!), [ref, top]);
+
+  // With this cell in the middle, the next one is drawn before Tab looks for it.
+  function handleFocus(): void {
+    if (ref.current.querySelector(':focus-visible')) ref.current.scrollIntoView({ block: 'center' });
+  }
+
+  return <View ref={ref} onFocus={handleFocus} {...props} />;
+}

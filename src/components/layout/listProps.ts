@@ -1,0 +1,8 @@
+import { OrderedCell } from './OrderedCell';
+
+/** For every FlashList: new data never shifts the scroll, and few rows are drawn ahead, as each change redraws them. */
+export const LIST_PROPS = {
+  maintainVisibleContentPosition: { disabled: true },
+  drawDistance: 60,
+  CellRendererComponent: OrderedCell,
+};
