@@ -68,7 +68,7 @@ export const ko: typeof en = {
   search: {
     title: '극장 검색',
     starHint: '별을 누르면 홈에서 바로 고를 수 있어요',
-    field: '극장 이름 또는 초성',
+    field: '극장 이름·초성',
     chain: '영화관 브랜드',
     myCinemas: '내 극장',
     star: '{{cinema}} 내 극장에 등록',
