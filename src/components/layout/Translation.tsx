@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { languageAtom } from '@/atoms/settings';
 import { WordingContext } from '@/hooks/useWording';
+import { i18n } from '@/lib/translations/i18n';
 import { setPageLanguage } from '@/services/page';
 import { createWording } from '@/utils/wording';
 
@@ -12,7 +13,7 @@ type TranslationProps = { children: ReactNode };
 /** Gives the whole app one wording, in the chosen language. */
 export function Translation({ children }: TranslationProps): ReactElement {
   const language = useAtomValue(languageAtom);
-  const { t } = useTranslation(undefined, { lng: language });
+  const { t } = useTranslation(undefined, { i18n, lng: language });
   const wording = createWording(t, language);
 
   useEffect(() => setPageLanguage(language), [language]);

@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 import { ko } from './ko';
@@ -13,7 +12,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   resources: { en: { translation: en }, ko: { translation: ko } },
   initAsync: false,
