@@ -93,7 +93,7 @@ test('acceptance 8: must films', async ({ app, page }) => {
   await app.open([...PAIR, showing('W', '10:05-12:05')]);
   await app.plan();
   await app.mark('Must see', 'X', 'W');
-  await expect(page.getByText(/overlap and cannot all fit:\s+X\s+W/)).toBeVisible();
+  await expect(page.getByText(/overlap and cannot all fit:\s+• X\s+• W/)).toBeVisible();
   await app.button('Unmark W').click();
   await expect(app.card('X')).toHaveCount(1);
 });

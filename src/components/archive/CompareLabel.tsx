@@ -6,9 +6,12 @@ import { formatSpan, type Stop } from '@/utils/plans';
 
 import { AppText } from '../text/AppText';
 
-// The minutes of a bar that one line of text takes, and those that the times and the format take.
+// The minutes of a bar that one line of text takes, and those that the times and the padding take.
 const MINUTES_PER_LINE = 18;
-const MINUTES_FOR_FACTS = 42;
+const MINUTES_FOR_TIMES = 24;
+
+// About what one line of the narrowest column holds.
+const CHARACTERS_PER_LINE = 12;
 
 type CompareLabelProps = { stop: Stop };
 
@@ -16,8 +19,9 @@ export function CompareLabel({ stop }: CompareLabelProps): ReactElement {
   const wording = useWording();
 
   const { showing, start, end } = stop;
-  const titleLines =
-    Math.floor((end - start - MINUTES_FOR_FACTS) / MINUTES_PER_LINE) - Number(showing.soldOut);
+  const format = wording.format(showing.format);
+  const lines = Math.floor((end - start - MINUTES_FOR_TIMES) / MINUTES_PER_LINE) - Number(showing.soldOut);
+  const formatLines = format.length > CHARACTERS_PER_LINE && lines >= 4 ? 2 : 1;
 
   return (
     <View className="pl-2 pr-0.5 pt-1">
@@ -27,11 +31,11 @@ export function CompareLabel({ stop }: CompareLabelProps): ReactElement {
           {wording.seats(showing)}
         </AppText>
       )}
-      <AppText variant="caption" className="font-semibold" numberOfLines={Math.max(1, titleLines)}>
+      <AppText variant="caption" className="font-semibold" numberOfLines={Math.max(1, lines - formatLines)}>
         {wording.title(showing)}
       </AppText>
-      <AppText variant="caption" numberOfLines={1}>
-        {wording.format(showing.format)}
+      <AppText variant="caption" numberOfLines={formatLines}>
+        {format}
       </AppText>
     </View>
   );

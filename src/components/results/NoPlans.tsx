@@ -56,7 +56,7 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
     );
   }
 
-  const films = empty.conflict.map((film) => `\n${wording.title(film)}`).join('');
+  const films = empty.conflict.map((film) => `\n• ${wording.title(film)}`).join('');
   return (
     <EmptyState
       glyph="film-outline"
