@@ -1,29 +1,36 @@
 import type { Day, Slot } from './day';
 import type { PlanQuery } from './types';
 
-/** The showings that a plan may use, in the day's order. */
-export function listAllowed(day: Day, query: PlanQuery): Slot[] {
-  const { timeFrom, timeTo, notBefore, excludeSoldOut, dayPassOnly } = query;
-  const earliest = Math.max(timeFrom, notBefore ?? timeFrom);
-  const excluded = new Set(query.excludedFilmIds);
-  return day.slots.filter(
-    ({ showing, start }) =>
-      start >= earliest &&
-      start <= timeTo &&
-      !(excludeSoldOut && showing.soldOut) &&
-      !(dayPassOnly && showing.dayPassEligible !== true) &&
-      !excluded.has(showing.filmId),
-  );
-}
+export type Allowed = {
+  /** The showings that a plan may use, in the day's order. */
+  slots: Slot[];
 
-/** The index of the first slot that starts at `minute` or later; `slots.length` if none does. */
-export function findFirstFrom(slots: readonly Slot[], minute: number): number {
-  let low = 0;
-  let high = slots.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (slots[middle]!.start < minute) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  /** The must films, then those of the pins, each once. */
+  requiredFilmIds: string[];
+};
+
+/** Applies a query's filters and pins. A pin passes every filter and shuts out its film's other showings. */
+export function listAllowed(day: Day, query: PlanQuery): Allowed {
+  const { timeFrom, timeTo, notBefore, excludeSoldOut, dayPassOnly, minSeats = 0 } = query;
+  const earliest = Math.max(timeFrom, notBefore ?? timeFrom);
+  const finishBy = query.finishBy ?? Infinity;
+  const excluded = new Set(query.excludedFilmIds);
+  const dropped = new Set(query.droppedShowingIds);
+  const pinned = new Set(query.pinnedShowingIds);
+  const pinnedFilmIds = day.slots
+    .filter(({ showing }) => pinned.has(showing.id))
+    .map(({ showing }) => showing.filmId);
+  const slots = day.slots.filter(({ showing, start, end }) =>
+    pinnedFilmIds.includes(showing.filmId)
+      ? pinned.has(showing.id)
+      : start >= earliest &&
+        start <= timeTo &&
+        end <= finishBy &&
+        (showing.seatsLeft ?? minSeats) >= minSeats &&
+        !(excludeSoldOut && showing.soldOut) &&
+        !(dayPassOnly && showing.dayPassEligible !== true) &&
+        !excluded.has(showing.filmId) &&
+        !dropped.has(showing.id),
+  );
+  return { slots, requiredFilmIds: [...new Set([...query.mustFilmIds, ...pinnedFilmIds])] };
 }

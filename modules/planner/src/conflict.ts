@@ -1,5 +1,5 @@
-import { findFirstFrom } from './allowed';
-import type { Slot } from './day';
+import type { Allowed } from './allowed';
+import { findFirstFrom, type Slot } from './day';
 import type { PlanQuery } from './types';
 
 function findEarliestEnd(slots: readonly Slot[], freeAt: number): number {
@@ -11,10 +11,10 @@ function findEarliestEnd(slots: readonly Slot[], freeAt: number): number {
 }
 
 /** Must films that fit in no order but would without any one of them. Empty when all of them fit. */
-export function findConflict(allowed: readonly Slot[], query: PlanQuery): string[] {
+export function findConflict({ slots, requiredFilmIds }: Allowed, query: PlanQuery): string[] {
   // One film more than a plan holds is sure to contain a conflict.
-  const filmIds = [...new Set(query.mustFilmIds)].slice(0, query.maxFilms + 1);
-  const slotsByFilm = filmIds.map((id) => allowed.filter(({ showing }) => showing.filmId === id));
+  const filmIds = requiredFilmIds.slice(0, query.maxFilms + 1);
+  const slotsByFilm = filmIds.map((id) => slots.filter(({ showing }) => showing.filmId === id));
 
   // A set of films is a bit mask, and `freeAt[set]` is the earliest that another film could follow them all.
   const freeAt = [-Infinity];

@@ -27,3 +27,15 @@ export function prepareDay(showings: readonly Showing[]): Day {
   }));
   return { slots: slots.sort(compareSlots), filmsById };
 }
+
+/** The index of the first slot that starts at `minute` or later; `slots.length` if none does. */
+export function findFirstFrom(slots: readonly Slot[], minute: number): number {
+  let low = 0;
+  let high = slots.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (slots[middle]!.start < minute) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
