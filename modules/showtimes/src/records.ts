@@ -33,7 +33,14 @@ export const showingSchema = z
     filmTitle: textSchema,
     filmTitleEn: textSchema.optional(),
     format: z.string(),
+
+    /** Within a day, showings of one `format` all have the same `formatEn`. */
+    formatEn: textSchema.optional(),
     screen: z.string(),
+    screenEn: textSchema.optional(),
+
+    /** The chain sells the hall or format as special, such as IMAX or Gold Class. */
+    specialHall: z.boolean().optional(),
     start: stampSchema,
     end: stampSchema,
     runtimeMin: z.int().nonnegative(),
@@ -44,18 +51,23 @@ export const showingSchema = z
   })
   .refine(({ start, end }) => start < end, 'A showing must end after it starts.');
 
-const replySchema = z.object({
+/** A reply without its records. */
+export const replyEnvelopeSchema = z.object({
   status: z.enum(['ok', 'partial', 'failed']),
   fetchedAt: instantSchema,
   message: z.string().optional(),
+
+  /** `forbidden`: the chain does not let the backend read it. A newer backend's reasons read as none. */
+  reason: z.literal('forbidden').optional().catch(undefined),
 });
 
-export const cinemasReplySchema = replySchema.extend({ cinemas: z.array(cinemaSchema) });
-export const showingsReplySchema = replySchema.extend({
+export const cinemasReplySchema = replyEnvelopeSchema.extend({ cinemas: z.array(cinemaSchema) });
+export const showingsReplySchema = replyEnvelopeSchema.extend({
   showings: z.array(showingSchema).max(MAX_SHOWINGS_PER_DAY),
 });
 
 export type Cinema = z.infer<typeof cinemaSchema>;
 export type Showing = z.infer<typeof showingSchema>;
+export type ReplyEnvelope = z.infer<typeof replyEnvelopeSchema>;
 export type CinemasReply = z.infer<typeof cinemasReplySchema>;
 export type ShowingsReply = z.infer<typeof showingsReplySchema>;
