@@ -8,24 +8,30 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/__tests__/**', 'testing/**', 'e2e/**'];
 
 // Highest first. A layer imports only its own row and the rows below.
-const LAYERS = [['components'], ['hooks'], ['atoms'], ['storage', 'services'], ['utils'], ['lib']];
+const LAYERS = [['providers', 'components'], ['hooks'], ['atoms'], ['storage', 'services'], ['utils', 'lib']];
 
 const forbidFolders = (folders) => ({
   regex: `^(@/|(\\.\\./)+(src/)?)(${folders.join('|')})(/|$)`,
   message: 'Imports run one way: see docs/architecture.md.',
 });
 const FILE_SYSTEM = { regex: '^expo-file-system', message: 'Only src/storage touches the file system.' };
+const WORKSPACE_PATH = {
+  regex: '^(\\.\\./)+(modules/)?(planner|showtimes)/src',
+  message: 'Import a workspace by its package name.',
+};
 
 function restrictImports(folder, ...patterns) {
   return {
     files: [`${folder}/**`],
     ignores: TESTS,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [WORKSPACE_PATH, ...patterns] }],
+    },
   };
 }
 
 export default defineConfig(
-  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
+  { ignores: ['dist', '.expo', '.wireit', 'ios', 'android', 'test-results'] },
   js.configs.recommended,
   typescript.configs.recommended,
   {
@@ -58,8 +64,8 @@ export default defineConfig(
   ),
   restrictImports('server', forbidFolders(['app', ...LAYERS.flat()])),
   restrictImports('modules', forbidFolders(['app', 'server', ...LAYERS.flat()])),
-  restrictImports('modules/planner', {
-    regex: '^(?!\\./|\\.\\./\\.\\./showtimes/src/minutes$)',
+  restrictImports('modules/planner', forbidFolders(['app', 'server', ...LAYERS.flat()]), {
+    regex: '^(?!\\.|@cinema/showtimes/minutes$)',
     allowTypeImports: true,
     message: 'The planner imports only types and the minute arithmetic.',
   }),
