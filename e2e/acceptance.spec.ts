@@ -32,21 +32,23 @@ test('acceptance 3: break rule', async ({ app }) => {
 });
 
 test('acceptance 4: no refetch', async ({ app, page, context }) => {
-  await app.open(TWO_STARTS);
+  await app.open([...TWO_STARTS, showing('Z', '15:00-17:00')]);
   await app.plan();
-  await expect(app.card('')).toHaveCount(1);
+  await expect(app.card('').first()).toContainText('3 films');
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));
   await context.setOffline(true);
   await app.button(/^Sort/).click();
   await app.radio('Least waiting').click();
+  await expect(app.card('').first()).toContainText('12:20 – 17:00');
+  await expect(app.card('').nth(1)).toContainText('12:05 – 17:00');
   await app.button('Shorter break').click();
-  await expect(app.card('').first()).toContainText('12:05');
+  await expect(page.getByText('5 plans.')).toBeVisible();
   await app.radio('2').click();
   await page.getByRole('switch', { name: 'Show all 2-film plans' }).click();
   await page.getByRole('switch', { name: 'Hide sold out' }).click();
   await app.mark('Must see', 'X');
-  await expect(app.card('')).toHaveCount(2);
+  await expect(app.card('')).toHaveText([/^10:00 – 13:45/, /^10:00 – 14:00/, /^10:00 – 17:00/]);
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(requests).toEqual([]);
 });
