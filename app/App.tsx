@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
 import { ToastHost } from '@/components/feedback/ToastHost';
-import { Theme } from '@/components/layout/Theme';
-import { Translation } from '@/components/layout/Translation';
 import { useStartUp } from '@/hooks/useStartUp';
+import { ErrorBoundary } from '@/providers/ErrorBoundary';
+import { ThemeProvider } from '@/providers/ThemeProvider';
+import { WordingProvider } from '@/providers/WordingProvider';
 
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -19,15 +19,15 @@ export function App(): ReactElement | null {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <Theme>
+        <ThemeProvider>
           <StatusBar style="auto" />
-          <Translation>
+          <WordingProvider>
             <ErrorBoundary onRestart={() => setHasCrashed(true)}>
               <RootNavigator startsAtHome={hasCrashed} />
               <ToastHost />
             </ErrorBoundary>
-          </Translation>
-        </Theme>
+          </WordingProvider>
+        </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,8 +1,8 @@
 import { createStore } from 'jotai';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
-import { resultsAtom } from '@/atoms/results';
-import { loadDayAtom } from '@/atoms/snapshot';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
+import { resultsAtom } from '@/atoms/planning/results';
+import { loadDayAtom } from '@/atoms/snapshots/currentDay';
 
 import { standInForBackend } from './standInBackend';
 import { DATE, MORNING, RIVERSIDE } from './timetables';

@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import stored from '@/storage/__tests__/version1/files.json';
-import { listFiles, writeFile } from '@/storage/disk';
-import * as planText from '@/utils/planText';
+import { listFiles, writeFile } from '@/storage/files/disk';
+import * as planSentence from '@/utils/plans/planSentence';
 
 import { findCard, openApp, plan, press } from '../../testing/deviceApp';
 import { showing } from '../../testing/timetables';
@@ -50,7 +50,7 @@ test('a Korean device starts in Korean', async () => {
 test('a crash shows a message, and its button leads back to Home', async () => {
   const crash = new Error('A card cannot be drawn.');
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(planText, 'createPlanSentence').mockImplementation(() => {
+  jest.spyOn(planSentence, 'createPlanSentence').mockImplementation(() => {
     throw crash;
   });
   openApp(PAIR);

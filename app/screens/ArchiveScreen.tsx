@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { archiveGroupsAtom, savedPlansAtom } from '@/atoms/archive';
+import { archiveGroupsAtom, savedPlansAtom } from '@/atoms/archive/savedPlans';
 import { ArchiveRow } from '@/components/archive/ArchiveRow';
 import { PillButton } from '@/components/buttons/PillButton';
 import { EmptyState } from '@/components/feedback/EmptyState';

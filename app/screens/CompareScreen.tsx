@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { savedPlansAtom } from '@/atoms/archive';
+import { savedPlansAtom } from '@/atoms/archive/savedPlans';
 import { Comparison } from '@/components/archive/Comparison';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Page } from '@/components/layout/Page';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 
-import { chosenPlanAtom } from '@/atoms/chosenPlan';
+import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
 import { Page } from '@/components/layout/Page';
 import { PlanDetail } from '@/components/plans/PlanDetail/PlanDetail';
 import { PlanTitleBar } from '@/components/plans/PlanTitleBar';

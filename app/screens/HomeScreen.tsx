@@ -3,7 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { cinemaAtom, plannerStateAtom, stripDateAtom } from '@/atoms/plannerState';
+import { cinemaAtom, plannerStateAtom, stripDateAtom } from '@/atoms/planning/plannerState';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { CinemaChips } from '@/components/cinemas/CinemaChips';

@@ -1,8 +1,8 @@
 import { useAtomValue, useStore } from 'jotai';
 import { type ReactElement, useEffect, useRef } from 'react';
 
-import { chosenPlanAtom } from '@/atoms/chosenPlan';
-import { cinemaAtom } from '@/atoms/plannerState';
+import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
+import { cinemaAtom } from '@/atoms/planning/plannerState';
 import { Page } from '@/components/layout/Page';
 import { ResultsBody } from '@/components/results/ResultsBody';
 import { ResultsTitleBar } from '@/components/results/ResultsTitleBar';

@@ -1,7 +1,7 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { deletePlanAtom, savedPlansAtom } from '@/atoms/archive';
+import { deletePlanAtom, savedPlansAtom } from '@/atoms/archive/savedPlans';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Page } from '@/components/layout/Page';
 import { TitleBar } from '@/components/layout/TitleBar';

@@ -2,9 +2,9 @@ import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { clearCacheAtom } from '@/atoms/cache';
-import { myCinemasAtom } from '@/atoms/favourites';
+import { myCinemasAtom } from '@/atoms/cinemas/favourites';
 import { adConsentAtom, languageAtom } from '@/atoms/settings';
+import { clearCacheAtom } from '@/atoms/snapshots/cache';
 import { MyCinemaRow } from '@/components/cinemas/MyCinemaRow';
 import { Group } from '@/components/forms/Group';
 import { Row } from '@/components/forms/Row';

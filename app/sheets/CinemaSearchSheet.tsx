@@ -3,8 +3,8 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { loadCinemasAtom } from '@/atoms/cinemaLists';
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { loadCinemasAtom } from '@/atoms/cinemas/cinemaLists';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { Chip } from '@/components/buttons/Chip';
 import { CinemaList } from '@/components/cinemas/CinemaList';
 import { SearchField } from '@/components/cinemas/SearchField';

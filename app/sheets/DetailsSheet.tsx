@@ -3,7 +3,7 @@ import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { Group } from '@/components/forms/Group';
 import { Row } from '@/components/forms/Row';
 import { Stepper } from '@/components/forms/Stepper';
@@ -11,7 +11,7 @@ import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { useWording } from '@/hooks/useWording';
 import { FILMS_RANGE } from '@/lib/limits';
-import { offersDayPass } from '@/utils/tuning';
+import { offersDayPass } from '@/utils/tuning/query';
 
 export function DetailsSheet(): ReactElement {
   const wording = useWording();

@@ -2,9 +2,9 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { cinemaAtom } from '@/atoms/plannerState';
-import { filmsOfDayAtom } from '@/atoms/results';
-import { dayLoadAtom } from '@/atoms/snapshot';
+import { cinemaAtom } from '@/atoms/planning/plannerState';
+import { filmsOfDayAtom } from '@/atoms/planning/results';
+import { dayLoadAtom } from '@/atoms/snapshots/currentDay';
 import { PillButton } from '@/components/buttons/PillButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { FilmMarkRow } from '@/components/films/FilmMarkRow';

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import type { AdConsent, Language } from '@/lib/models';
 import { consentStore } from '@/services/consent';
-import { languageFile } from '@/storage/preferenceFiles';
+import { languageFile } from '@/storage/settingsFiles';
 
 import { createPreferenceAtom } from './stored';
 

@@ -1,10 +1,10 @@
 import { atom, type Setter, type WritableAtom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 
-import type { JsonFile } from '@/storage/jsonFile';
+import type { JsonFile } from '@/storage/files/jsonFile';
 import { attempt } from '@/utils/attempt';
 
-import { toastAtom } from './notices';
+import { toastAtom } from './toast';
 
 type Store<T> = Pick<JsonFile<T>, 'read' | 'save'>;
 

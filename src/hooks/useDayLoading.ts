@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useLayoutEffect, useRef } from 'react';
 
-import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshot';
+import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
 
 /** Loads the chosen day as Results opens, and again only if it has lost that day: a new date, or a cleared cache. */
 export function useDayLoading(): void {

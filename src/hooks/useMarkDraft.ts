@@ -1,8 +1,8 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { useState } from 'react';
 
-import { cinemaAtom } from '@/atoms/plannerState';
-import { filmMarksAtom } from '@/atoms/tuning';
+import { cinemaAtom } from '@/atoms/planning/plannerState';
+import { filmMarksAtom } from '@/atoms/planning/tuning';
 import type { Film, FilmFilter } from '@/lib/models';
 
 export type MarkMode = FilmFilter['mode'] | 'neutral';

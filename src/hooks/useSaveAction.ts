@@ -1,8 +1,8 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 
-import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive';
+import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive/savedPlans';
 import type { Plan } from '@/lib/models';
-import { toPlanKey } from '@/utils/plans';
+import { toPlanKey } from '@/utils/plans/planKey';
 
 import { useWording } from './useWording';
 

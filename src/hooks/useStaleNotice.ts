@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 
 import { todayAtom } from '@/atoms/clock';
-import { isStaleAtom, snapshotAtom } from '@/atoms/snapshot';
+import { isStaleAtom, snapshotAtom } from '@/atoms/snapshots/currentDay';
 
 import { useWording } from './useWording';
 
@@ -13,6 +13,6 @@ export function useStaleNotice(): string | null {
   const today = useAtomValue(todayAtom);
 
   return snapshot && isStale
-    ? wording.t('results.stale', { time: wording.instant(snapshot.fetchedAt, today) })
+    ? wording.t('snapshot.stale', { time: wording.instant(snapshot.fetchedAt, today) })
     : null;
 }

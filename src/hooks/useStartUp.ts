@@ -4,9 +4,9 @@ import { useFonts } from 'expo-font';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect } from 'react';
 
-import { savedPlansAtom } from '@/atoms/archive';
-import { pruneCacheAtom } from '@/atoms/cache';
+import { savedPlansAtom } from '@/atoms/archive/savedPlans';
 import { openDateAtom } from '@/atoms/clock';
+import { pruneCacheAtom } from '@/atoms/snapshots/cache';
 import { HEAVY_FONT } from '@/lib/theme';
 
 const ARCHIVE_READ_DELAY_MS = 300;

@@ -8,7 +8,7 @@ import {
   requestCalendarPermissions,
 } from 'expo-calendar';
 
-import type { CalendarResult, FilmEvent } from '@/utils/calendarEvents';
+import type { CalendarResult, FilmEvent } from '@/utils/sharing/calendarEvents';
 
 /** Only iOS has a default calendar, and even there it can be missing; both cases throw. */
 function getDefaultCalendarId(): string | null {

@@ -1,7 +1,7 @@
 import { getSeoulDate } from '@cinema/showtimes';
 import createCalendarFile from 'ical-generator';
 
-import type { CalendarResult, FilmEvent } from '@/utils/calendarEvents';
+import type { CalendarResult, FilmEvent } from '@/utils/sharing/calendarEvents';
 
 import { download } from './download.web';
 

@@ -1,5 +1,5 @@
 import type { AdConsent } from '@/lib/models';
-import { adConsentFile } from '@/storage/preferenceFiles';
+import { adConsentFile } from '@/storage/settingsFiles';
 
 export type ConsentStore = {
   read: () => AdConsent | null;

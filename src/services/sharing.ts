@@ -2,7 +2,7 @@ import { shareAsync } from 'expo-sharing';
 import { PixelRatio, Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { type Size, toImagePixels } from '@/utils/imageSize';
+import { type Size, toImagePixels } from '@/utils/sharing/imageSize';
 
 /** `downloadName` is for browsers: on Android, a named capture is never cleaned up. */
 type ShareView = (view: View, size: Size, downloadName: string) => Promise<void>;

@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { type Size, toImagePixels } from '@/utils/imageSize';
+import { type Size, toImagePixels } from '@/utils/sharing/imageSize';
 
 import { download } from './download.web';
 

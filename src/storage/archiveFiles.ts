@@ -1,6 +1,6 @@
 import { type SavedPlan, savedPlanSchema } from '@/lib/models';
 
-import { defineJsonFile, type JsonFile, listFileKeys } from './jsonFile';
+import { defineJsonFile, type JsonFile, listFileKeys } from './files/jsonFile';
 
 // A file per plan: saving costs the same in a full archive, and never rewrites another plan.
 export function getSavedPlanFile(id: string): JsonFile<SavedPlan> {

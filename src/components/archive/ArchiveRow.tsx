@@ -3,10 +3,10 @@ import { type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { deletePlanAtom } from '@/atoms/archive';
+import { deletePlanAtom } from '@/atoms/archive/savedPlans';
 import { useWording } from '@/hooks/useWording';
 import type { SavedPlan } from '@/lib/models';
-import { formatSpan, toPlanSpan } from '@/utils/plans';
+import { formatSpan, toPlanSpan } from '@/utils/plans/spans';
 import { joinFacts } from '@/utils/wording';
 
 import { GlyphButton } from '../buttons/GlyphButton';

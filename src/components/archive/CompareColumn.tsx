@@ -5,8 +5,9 @@ import Svg, { G, Rect } from 'react-native-svg';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { listStops, type Span } from '@/utils/plans';
-import { createPlanSentence } from '@/utils/planText';
+import { createPlanSentence } from '@/utils/plans/planSentence';
+import type { Span } from '@/utils/plans/spans';
+import { listStops } from '@/utils/plans/stops';
 
 import { CompareLabel } from './CompareLabel';
 

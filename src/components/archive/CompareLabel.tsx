@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
-import { formatSpan, type Stop } from '@/utils/plans';
+import { formatSpan } from '@/utils/plans/spans';
+import type { Stop } from '@/utils/plans/stops';
 
 import { AppText } from '../text/AppText';
 

@@ -4,8 +4,9 @@ import { ScrollView, View } from 'react-native';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { SavedPlan } from '@/lib/models';
-import { matchColors, toPlanSpan } from '@/utils/plans';
-import { createAxis, listTicks } from '@/utils/timeAxis';
+import { matchColors } from '@/utils/archive/matchColors';
+import { toPlanSpan } from '@/utils/plans/spans';
+import { createAxis, listTicks } from '@/utils/plans/timeAxis';
 
 import { AppText } from '../text/AppText';
 import { CompareColumn } from './CompareColumn';

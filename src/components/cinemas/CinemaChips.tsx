@@ -2,8 +2,8 @@ import { useAtom, useAtomValue } from 'jotai';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { myCinemasAtom } from '@/atoms/favourites';
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { myCinemasAtom } from '@/atoms/cinemas/favourites';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
 import { MARGIN } from '@/lib/layout';
 

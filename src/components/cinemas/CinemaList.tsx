@@ -7,9 +7,9 @@ import {
   isLoadingCinemasAtom,
   loadCinemasAtom,
   missingChainsAtom,
-} from '@/atoms/cinemaLists';
+} from '@/atoms/cinemas/cinemaLists';
 import { useWording } from '@/hooks/useWording';
-import { groupByRegion, searchCinemas } from '@/utils/cinemaSearch';
+import { groupByRegion, searchCinemas } from '@/utils/cinemas/cinemaSearch';
 
 import { PillButton } from '../buttons/PillButton';
 import { EmptyState } from '../feedback/EmptyState';

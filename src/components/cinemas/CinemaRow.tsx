@@ -3,7 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { myCinemasAtom, toggleFavouriteAtom } from '@/atoms/favourites';
+import { myCinemasAtom, toggleFavouriteAtom } from '@/atoms/cinemas/favourites';
 import { useWording } from '@/hooks/useWording';
 
 import { GlyphButton } from '../buttons/GlyphButton';

@@ -3,7 +3,7 @@ import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { moveFavouriteAtom, toggleFavouriteAtom } from '@/atoms/favourites';
+import { moveFavouriteAtom, toggleFavouriteAtom } from '@/atoms/cinemas/favourites';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 

@@ -2,7 +2,7 @@ import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { storageProblemsAtom } from '@/atoms/notices';
+import { storageProblemsAtom } from '@/atoms/storageProblems';
 import { useWording } from '@/hooks/useWording';
 
 import { PillButton } from '../buttons/PillButton';

@@ -4,7 +4,7 @@ import { Keyboard, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { toastAtom } from '@/atoms/notices';
+import { toastAtom } from '@/atoms/toast';
 import { useWording } from '@/hooks/useWording';
 import { TAB_BAR_HEIGHT } from '@/lib/layout';
 
@@ -29,6 +29,11 @@ export function ToastHost(): ReactElement {
     return () => clearTimeout(timer);
   }, [toast, setToast]);
 
+  function handleUndo(): void {
+    setToast(null);
+    toast?.onUndo?.();
+  }
+
   return (
     <View
       role="status"
@@ -45,10 +50,10 @@ export function ToastHost(): ReactElement {
         >
           <View className="min-h-11 flex-row items-center gap-4 rounded-[22px] bg-label px-4">
             <LiveText variant="control" tone="inverse" className="shrink py-2">
-              {t(toast.key, { limit: toast.limit })}
+              {t(toast.key, { replace: toast.values })}
             </LiveText>
             {toast.onUndo && (
-              <Tappable className="justify-center" onPress={toast.onUndo}>
+              <Tappable className="justify-center" onPress={handleUndo}>
                 <AppText variant="control" tone="inverse" className="font-bold underline">
                   {t('common.undo')}
                 </AppText>

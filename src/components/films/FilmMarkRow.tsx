@@ -5,7 +5,7 @@ import type { MarkMode } from '@/hooks/useMarkDraft';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Film } from '@/lib/models';
-import type { FilmOfDay } from '@/utils/films';
+import type { FilmOfDay } from '@/utils/snapshots/films';
 import { joinFacts } from '@/utils/wording';
 
 import { Segments } from '../forms/Segments';

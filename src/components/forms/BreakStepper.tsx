@@ -1,7 +1,7 @@
 import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
 import { BREAK_RANGE } from '@/lib/limits';
 

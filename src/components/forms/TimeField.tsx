@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { TimeRange } from '@/lib/models';
-import { fromClockFace } from '@/utils/timeRange';
+import { fromClockFace } from '@/utils/tuning/timeRange';
 
 import { AppText } from '../text/AppText';
 import { Row } from './Row';

@@ -3,7 +3,7 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { plannerStateAtom, stripDateAtom, stripDatesAtom } from '@/atoms/plannerState';
+import { plannerStateAtom, stripDateAtom, stripDatesAtom } from '@/atoms/planning/plannerState';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import { joinFacts } from '@/utils/wording';

@@ -2,9 +2,9 @@ import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
-import { isDayPassOn } from '@/utils/tuning';
+import { isDayPassOn } from '@/utils/tuning/query';
 import { joinFacts } from '@/utils/wording';
 
 import { BreakStepper } from '../forms/BreakStepper';

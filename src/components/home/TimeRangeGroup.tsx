@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
 import { TIME_PRESET_NAMES, TIME_PRESETS } from '@/lib/timePresets';
-import { formatSpan } from '@/utils/plans';
-import { findPreset, moveRangeEnd } from '@/utils/timeRange';
+import { formatSpan } from '@/utils/plans/spans';
+import { findPreset, moveRangeEnd } from '@/utils/tuning/timeRange';
 
 import { Chip } from '../buttons/Chip';
 import { Group } from '../forms/Group';

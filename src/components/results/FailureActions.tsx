@@ -2,7 +2,7 @@ import type { Chain } from '@cinema/showtimes';
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { loadDayAtom } from '@/atoms/snapshot';
+import { loadDayAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
 
 import { ChainSiteLink } from '../buttons/ChainSiteLink';

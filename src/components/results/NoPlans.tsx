@@ -4,12 +4,12 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { todayAtom } from '@/atoms/clock';
-import { dateAtom, plannerStateAtom } from '@/atoms/plannerState';
-import { dayLoadAtom, hasDayPassedAtom } from '@/atoms/snapshot';
-import { tuningAtom } from '@/atoms/tuning';
+import { dateAtom, plannerStateAtom } from '@/atoms/planning/plannerState';
+import { tuningAtom } from '@/atoms/planning/tuning';
+import { dayLoadAtom, hasDayPassedAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
-import type { Change } from '@/utils/changes';
-import type { EmptyResult } from '@/utils/emptyResult';
+import type { Change } from '@/utils/tuning/changes';
+import type { EmptyResult } from '@/utils/tuning/emptyResult';
 
 import { PillButton } from '../buttons/PillButton';
 import { EmptyState } from '../feedback/EmptyState';
@@ -52,7 +52,7 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
         <FailureActions chain={cinema.chain} />
       </EmptyState>
     ) : (
-      <EmptyState message={t('results.loading', { chain })} />
+      <EmptyState message={t('snapshot.loading', { chain })} />
     );
   }
 

@@ -5,11 +5,11 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { Results } from '@/atoms/results';
-import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshot';
+import type { Results } from '@/atoms/planning/results';
+import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { joinShowingIds } from '@/utils/plans';
+import { joinShowingIds } from '@/utils/plans/planKey';
 
 import { LIST_PROPS } from '../layout/listProps';
 import { PlanCard } from '../plans/PlanCard/PlanCard';

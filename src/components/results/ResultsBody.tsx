@@ -3,12 +3,12 @@ import { useAtomValue } from 'jotai';
 import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { chosenPlanAtom } from '@/atoms/chosenPlan';
-import { resultsAtom } from '@/atoms/results';
+import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
+import { resultsAtom } from '@/atoms/planning/results';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { MARGIN } from '@/lib/layout';
 import type { Plan } from '@/lib/models';
-import { toPlanKey } from '@/utils/plans';
+import { toPlanKey } from '@/utils/plans/planKey';
 
 import { DetailPane } from './DetailPane';
 import { PlanList } from './PlanList';

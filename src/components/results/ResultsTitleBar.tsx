@@ -3,11 +3,11 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
 import { todayAtom } from '@/atoms/clock';
-import { plannerStateAtom } from '@/atoms/plannerState';
-import { dayLoadAtom, hasDayPassedAtom, loadDayAtom, snapshotAtom } from '@/atoms/snapshot';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
+import { dayLoadAtom, hasDayPassedAtom, loadDayAtom, snapshotAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
-import { formatSpan } from '@/utils/plans';
-import { findPreset } from '@/utils/timeRange';
+import { formatSpan } from '@/utils/plans/spans';
+import { findPreset } from '@/utils/tuning/timeRange';
 import { joinFacts } from '@/utils/wording';
 
 import { RoundButton } from '../buttons/RoundButton';
@@ -26,7 +26,7 @@ export function ResultsTitleBar({ cinema, onBack }: ResultsTitleBarProps): React
 
   const { t } = wording;
   const range = findPreset({ timeFrom, timeTo }) !== 'allDay' && formatSpan({ start: timeFrom, end: timeTo });
-  const fetched = snapshot && t('results.fetched', { time: wording.instant(snapshot.fetchedAt, today) });
+  const fetched = snapshot && t('snapshot.fetched', { time: wording.instant(snapshot.fetchedAt, today) });
 
   return (
     <TitleBar
@@ -35,7 +35,7 @@ export function ResultsTitleBar({ cinema, onBack }: ResultsTitleBarProps): React
       action={
         <RoundButton
           glyph="refresh"
-          label={t('results.refresh')}
+          label={t('snapshot.refresh')}
           aria-busy={isLoading}
           disabled={isLoading || hasDayPassed}
           onPress={() => loadDay('refresh')}

@@ -2,9 +2,9 @@ import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { tuningAtom } from '@/atoms/tuning';
+import { tuningAtom } from '@/atoms/planning/tuning';
 import { useWording } from '@/hooks/useWording';
-import { getShortCount } from '@/utils/tuning';
+import { getShortCount } from '@/utils/tuning/query';
 
 import { SwitchRow } from '../forms/SwitchRow';
 import { AppText } from '../text/AppText';

@@ -2,11 +2,11 @@ import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
-import { dayLoadAtom, snapshotAtom } from '@/atoms/snapshot';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
+import { dayLoadAtom, snapshotAtom } from '@/atoms/snapshots/currentDay';
 import { useStaleNotice } from '@/hooks/useStaleNotice';
 import { useWording } from '@/hooks/useWording';
-import { isDayPassOn } from '@/utils/tuning';
+import { isDayPassOn } from '@/utils/tuning/query';
 
 import { Notice } from '../feedback/Notice';
 import { FailureActions } from './FailureActions';
@@ -34,7 +34,7 @@ export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement 
         </Notice>
       )}
       {staleNotice && <Notice message={staleNotice} />}
-      {snapshot.status === 'partial' && <Notice message={t('results.partial', { chain })} />}
+      {snapshot.status === 'partial' && <Notice message={t('snapshot.partial', { chain })} />}
       {isDayPassOn(state) && (
         <Notice message={t(hasUnknownPass() ? 'results.passUnknown' : 'results.passOnly', { chain })} />
       )}

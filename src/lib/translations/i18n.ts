@@ -1,7 +1,6 @@
 import { createInstance } from 'i18next';
 
-import { en } from './en';
-import { ko } from './ko';
+import { en, ko } from './resources';
 
 declare module 'i18next' {
   // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- only interfaces merge

@@ -1,14 +1,14 @@
 import { File } from 'expo-file-system';
 import { createStore } from 'jotai';
 
-import { savedPlansAtom, savePlanAtom } from '@/atoms/archive';
-import { toastAtom } from '@/atoms/notices';
+import { savedPlansAtom, savePlanAtom } from '@/atoms/archive/savedPlans';
+import { toastAtom } from '@/atoms/toast';
 
 import { inventPlan, showing } from '../../../testing/timetables';
 import { getSavedPlanFile, readSavedPlans } from '../archiveFiles';
-import { listFiles, readFile, writeFile } from '../disk';
-import { languageFile } from '../preferenceFiles';
-import { listenForProblems } from '../problems';
+import { listFiles, readFile, writeFile } from '../files/disk';
+import { listenForProblems } from '../files/problems';
+import { languageFile } from '../settingsFiles';
 
 const { write } = File.prototype;
 const planOf = (film) => inventPlan(showing(film, '10:00-12:00'), showing('Y', '12:20-14:00'));

@@ -1,8 +1,12 @@
 import { getSavedPlanFile } from '../archiveFiles';
-import { getCinemaListFile, readSnapshot } from '../cacheFiles';
-import { calendarEntriesFile, favouritesFile, filmMarksFile } from '../collectionFiles';
-import { writeFile } from '../disk';
-import { adConsentFile, languageFile, plannerStateFile, resultViewFile } from '../preferenceFiles';
+import { calendarEntriesFile } from '../calendarFiles';
+import { getCinemaListFile } from '../cinemaFiles';
+import { favouritesFile } from '../cinemaFiles';
+import { writeFile } from '../files/disk';
+import { adConsentFile, languageFile } from '../settingsFiles';
+import { readSnapshot } from '../snapshotFiles';
+import { filmMarksFile } from '../tuningFiles';
+import { plannerStateFile, resultViewFile } from '../tuningFiles';
 import stored from './version1/files.json';
 
 // The sample is what the first release wrote. Never edit it: later releases have to open it.

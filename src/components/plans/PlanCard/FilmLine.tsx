@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatSpan, type Stop } from '@/utils/plans';
+import { formatSpan } from '@/utils/plans/spans';
+import type { Stop } from '@/utils/plans/stops';
 import type { Wording } from '@/utils/wording';
 
 import { AppText } from '../../text/AppText';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { G, Text } from 'react-native-svg';
 
 import { HEAVY_FONT } from '@/lib/theme';
-import type { Span } from '@/utils/plans';
-import { listTicks, toPercent } from '@/utils/timeAxis';
+import type { Span } from '@/utils/plans/spans';
+import { listTicks, toPercent } from '@/utils/plans/timeAxis';
 
 const MAX_LABELS = 7;
 

@@ -6,8 +6,10 @@ import { useTextScale } from '@/hooks/useTextScale';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { formatSpan, listStops, type PlanMaker, type Span, toPlanSpan } from '@/utils/plans';
-import { createPlanSentence } from '@/utils/planText';
+import type { PlanMaker } from '@/utils/plans/planMaker';
+import { createPlanSentence } from '@/utils/plans/planSentence';
+import { formatSpan, type Span, toPlanSpan } from '@/utils/plans/spans';
+import { listStops } from '@/utils/plans/stops';
 
 import { Tappable } from '../../buttons/Tappable';
 import { AppText } from '../../text/AppText';

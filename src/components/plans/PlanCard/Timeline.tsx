@@ -3,8 +3,9 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
-import type { Span, Stop } from '@/utils/plans';
-import { toPercent } from '@/utils/timeAxis';
+import type { Span } from '@/utils/plans/spans';
+import type { Stop } from '@/utils/plans/stops';
+import { toPercent } from '@/utils/plans/timeAxis';
 
 import { HourLabels } from './HourLabels';
 

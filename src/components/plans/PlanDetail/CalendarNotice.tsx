@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 
-import type { CalendarProblem } from '@/atoms/calendar';
+import type { CalendarProblem } from '@/atoms/archive/calendar';
 import { useWording } from '@/hooks/useWording';
 
 import { PillButton } from '../../buttons/PillButton';

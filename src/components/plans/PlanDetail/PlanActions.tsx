@@ -2,14 +2,14 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/calendar';
-import { toastAtom } from '@/atoms/notices';
+import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/archive/calendar';
+import { toastAtom } from '@/atoms/toast';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { copyText } from '@/services/clipboard';
-import { createPlanText } from '@/utils/planText';
+import { createPlanText } from '@/utils/sharing/planText';
 
 import { PosterShare } from '../Poster/PosterShare';
 import { ActionTile } from './ActionTile';
@@ -33,7 +33,9 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
   const pair = { className: 'shrink grow flex-row gap-2', style: { flexBasis: PAIR_WIDTH * textScale } };
 
   async function handleCopy(): Promise<void> {
-    showToast({ key: (await copyText(createPlanText(plan, wording))) ? 'plan.copied' : 'plan.copyFailed' });
+    showToast({
+      key: (await copyText(createPlanText(plan, wording))) ? 'sharing.copied' : 'sharing.copyFailed',
+    });
   }
 
   async function handleAdd(isRepeatConfirmed: boolean): Promise<void> {
@@ -43,7 +45,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
 
   function handleShared(hasWorked: boolean): void {
     setIsSharing(false);
-    if (!hasWorked) showToast({ key: 'plan.shareFailed' });
+    if (!hasWorked) showToast({ key: 'sharing.shareFailed' });
   }
 
   return (
@@ -67,10 +69,14 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
               onPress={saving.save}
             />
           )}
-          <ActionTile glyph="image-outline" label={t('plan.shareImage')} onPress={() => setIsSharing(true)} />
+          <ActionTile
+            glyph="image-outline"
+            label={t('sharing.shareImage')}
+            onPress={() => setIsSharing(true)}
+          />
         </View>
         <View {...pair}>
-          <ActionTile glyph="copy-outline" label={t('plan.copyText')} onPress={handleCopy} />
+          <ActionTile glyph="copy-outline" label={t('sharing.copyText')} onPress={handleCopy} />
           <ActionTile
             glyph="calendar-outline"
             label={t('calendar.short')}

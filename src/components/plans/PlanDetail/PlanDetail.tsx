@@ -4,7 +4,8 @@ import { ScrollView, View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { listStops, toPlanKey } from '@/utils/plans';
+import { toPlanKey } from '@/utils/plans/planKey';
+import { listStops } from '@/utils/plans/stops';
 
 import { ChainSiteLink } from '../../buttons/ChainSiteLink';
 import { Notice } from '../../feedback/Notice';

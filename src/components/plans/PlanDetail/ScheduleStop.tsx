@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
-import type { Stop } from '@/utils/plans';
+import type { Stop } from '@/utils/plans/stops';
 import { joinFacts } from '@/utils/wording';
 
 import { AppText } from '../../text/AppText';

@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, Text, type TextStyle, View } from 'react-native
 
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
-import { listStops } from '@/utils/plans';
+import { listStops } from '@/utils/plans/stops';
 
 import { createPosterStyles } from './posterStyles';
 

@@ -9,7 +9,7 @@ import { MARGIN } from '@/lib/layout';
 import { Chip } from '../../buttons/Chip';
 import { Group } from '../../forms/Group';
 import { Row } from '../../forms/Row';
-import { Theme } from '../../layout/Theme';
+import { ColorScope } from '../../layout/ColorScope';
 import { Glyph } from '../../text/Glyph';
 
 const MENU_WIDTH = 224;
@@ -59,7 +59,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
           supportedOrientations={['portrait', 'landscape']}
           onRequestClose={() => setIsOpen(false)}
         >
-          <Theme>
+          <ColorScope>
             <ScrollView
               className="absolute z-10 rounded-group border-[0.5px] border-divider"
               style={[corner, room]}
@@ -86,7 +86,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
               className="absolute inset-0 bg-[#00000040]"
               onPress={() => setIsOpen(false)}
             />
-          </Theme>
+          </ColorScope>
         </Modal>
       )}
     </>

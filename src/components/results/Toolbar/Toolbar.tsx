@@ -3,8 +3,8 @@ import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { plannerStateAtom } from '@/atoms/plannerState';
-import { filmMarksAtom, resultViewAtom } from '@/atoms/tuning';
+import { plannerStateAtom } from '@/atoms/planning/plannerState';
+import { filmMarksAtom, resultViewAtom } from '@/atoms/planning/tuning';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+import { atom } from 'jotai';
+import { atomWithLazy } from 'jotai/utils';
+
+import { MAX_SAVED_PLANS } from '@/lib/limits';
+import type { Plan, SavedPlan } from '@/lib/models';
+import { getSavedPlanFile, readSavedPlans } from '@/storage/archiveFiles';
+import { groupByDate } from '@/utils/archive/archiveGroups';
+import { toPlanKey } from '@/utils/plans/planKey';
+
+import { openDateAtom } from '../clock';
+import { writeOrReport } from '../stored';
+import { toastAtom } from '../toast';
+
+export const savedPlansAtom = atomWithLazy(() => readSavedPlans());
+
+export const savedPlanKeysAtom = atom((get) => new Set(get(savedPlansAtom).map(toPlanKey)));
+export const archiveGroupsAtom = atom((get) => groupByDate(get(savedPlansAtom), get(openDateAtom)));
+
+const storePlanAtom = atom(null, (get, set, plan: SavedPlan) => {
+  const plans = readSavedPlans(get(savedPlansAtom));
+  const key = toPlanKey(plan);
+  if (plans.some((other) => toPlanKey(other) === key)) {
+    set(toastAtom, { key: 'archive.alreadySaved' });
+  } else if (plans.length >= MAX_SAVED_PLANS) {
+    set(toastAtom, { key: 'archive.full', values: { limit: MAX_SAVED_PLANS } });
+  } else if (writeOrReport(set, () => getSavedPlanFile(plan.id).save(plan))) {
+    plans.push(plan);
+    set(toastAtom, { key: 'archive.saved' });
+  }
+  set(savedPlansAtom, plans);
+});
+
+export const savePlanAtom = atom(null, (_get, set, plan: Plan) =>
+  set(storePlanAtom, { ...plan, id: randomUUID(), savedAt: new Date().toISOString() }),
+);
+
+/** Returns whether the plan is gone. */
+export const deletePlanAtom = atom(null, (_get, set, plan: SavedPlan) => {
+  if (!writeOrReport(set, () => getSavedPlanFile(plan.id).delete())) return false;
+  set(savedPlansAtom, (plans) => plans.filter(({ id }) => id !== plan.id));
+  set(toastAtom, { key: 'archive.deleted', onUndo: () => set(storePlanAtom, plan) });
+  return true;
+});

@@ -1,0 +1,23 @@
+import { atom } from 'jotai';
+
+import type { Plan } from '@/lib/models';
+import type { Tuning } from '@/utils/tuning/query';
+
+import { snapshotAtom } from '../snapshots/currentDay';
+import { tuningAtom } from './tuning';
+
+const choiceAtom = atom<{ plan: Plan; tuning: Tuning } | null>(null);
+
+/** The plan that was tapped, with its latest seats. It lasts until the tuning changes or a showing is withdrawn. */
+export const chosenPlanAtom = atom(
+  (get): Plan | null => {
+    const choice = get(choiceAtom);
+    if (choice?.tuning !== get(tuningAtom)) return null;
+    const current = get(snapshotAtom)?.showings ?? [];
+    const showings = choice.plan.showings.flatMap(
+      ({ id, end }) => current.find((other) => other.id === id && other.end === end) ?? [],
+    );
+    return showings.length === choice.plan.showings.length ? { ...choice.plan, showings } : null;
+  },
+  (get, set, plan: Plan) => set(choiceAtom, { plan, tuning: get(tuningAtom) }),
+);

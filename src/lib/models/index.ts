@@ -1,0 +1,4 @@
+export * from './plan';
+export * from './settings';
+export * from './snapshot';
+export * from './tuning';

@@ -1,0 +1,41 @@
+export const en = {
+  plan: {
+    filmCount: '{{films}} films',
+    waiting: '{{minutes}} min waiting',
+    sentence: '{{films}} films from {{start}} to {{end}}, with {{minutes}} minutes of waiting.',
+    gap: '{{minutes}} min break',
+    screen: 'Screen {{number}}',
+    subtitled: 'Subtitled',
+    dubbed: 'Dubbed',
+    seats_one: '{{count}} seat',
+    seats_other: '{{count}} seats',
+    seatsUnknown: 'Seats unknown',
+    soldOut: 'Sold out',
+    notATicket: 'Not a ticket. Book with the cinema.',
+    save: 'Save',
+    saveToArchive: 'Save to archive',
+    savedInArchive: 'Saved in archive',
+    savedShort: 'Saved',
+  },
+};
+
+export const ko: typeof en = {
+  plan: {
+    filmCount: '{{films}}편',
+    waiting: '대기 {{minutes}}분',
+    sentence: '{{start}}부터 {{end}}까지 {{films}}편, 대기 {{minutes}}분.',
+    gap: '휴식 {{minutes}}분',
+    screen: '{{number}}관',
+    subtitled: '자막',
+    dubbed: '더빙',
+    seats_one: '잔여 {{count}}석',
+    seats_other: '잔여 {{count}}석',
+    seatsUnknown: '좌석 미확인',
+    soldOut: '매진',
+    notATicket: '티켓이 아니에요. 예매는 극장에서 해 주세요.',
+    save: '저장',
+    saveToArchive: '보관함에 저장',
+    savedInArchive: '보관함에 저장됨',
+    savedShort: '저장됨',
+  },
+};

@@ -1,0 +1,48 @@
+import * as archive from './archive';
+import * as cinemas from './cinemas';
+import * as common from './common';
+import * as dates from './dates';
+import * as empty from './empty';
+import * as films from './films';
+import * as home from './home';
+import * as plan from './plan';
+import * as results from './results';
+import * as rules from './rules';
+import * as settings from './settings';
+import * as sharing from './sharing';
+import * as snapshot from './snapshot';
+import * as storage from './storage';
+
+export const en = {
+  ...archive.en,
+  ...cinemas.en,
+  ...common.en,
+  ...dates.en,
+  ...empty.en,
+  ...films.en,
+  ...home.en,
+  ...plan.en,
+  ...results.en,
+  ...rules.en,
+  ...settings.en,
+  ...sharing.en,
+  ...snapshot.en,
+  ...storage.en,
+};
+
+export const ko: typeof en = {
+  ...archive.ko,
+  ...cinemas.ko,
+  ...common.ko,
+  ...dates.ko,
+  ...empty.ko,
+  ...films.ko,
+  ...home.ko,
+  ...plan.ko,
+  ...results.ko,
+  ...rules.ko,
+  ...settings.ko,
+  ...sharing.ko,
+  ...snapshot.ko,
+  ...storage.ko,
+};

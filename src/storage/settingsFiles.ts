@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+import { adConsentSchema, LANGUAGES } from '@/lib/models';
+
+import { defineJsonFile } from './files/jsonFile';
+
+export const languageFile = defineJsonFile('language', 'settings', z.enum(LANGUAGES));
+export const adConsentFile = defineJsonFile('ad-consent', 'settings', adConsentSchema);

@@ -1,0 +1,39 @@
+import { type FetchSnapshot, fetchSnapshotSchema } from '@/lib/models';
+
+import { defineJsonFile, type JsonFile, listFileKeys } from './files/jsonFile';
+
+// A browser gives a site about 5 MB, which the cache must not take from saved plans.
+const MAX_SNAPSHOTS = 24;
+
+function getSnapshotFile(key: string): JsonFile<FetchSnapshot> {
+  return defineJsonFile(`snapshot.${key}`, 'cache', fetchSnapshotSchema);
+}
+
+function deleteSnapshots(keys: string[]): void {
+  for (const key of keys) getSnapshotFile(key).delete();
+}
+
+/** The date leads, so keys sort and compare by date. */
+export function toSnapshotKey(cinemaId: string, date: string): string {
+  return `${date}.${cinemaId.replace(':', '-')}`;
+}
+
+export function readSnapshot(key: string): FetchSnapshot | null {
+  return getSnapshotFile(key).read();
+}
+
+/** Past the limit, the furthest dates make room. */
+export function saveSnapshot(snapshot: FetchSnapshot): void {
+  const key = toSnapshotKey(snapshot.cinemaId, snapshot.date);
+  const others = listFileKeys('snapshot').filter((other) => other !== key);
+  deleteSnapshots(others.sort().slice(MAX_SNAPSHOTS - 1));
+  getSnapshotFile(key).save(snapshot);
+}
+
+export function deleteSnapshotsBefore(date: string): void {
+  deleteSnapshots(listFileKeys('snapshot').filter((key) => key < date));
+}
+
+export function deleteAllSnapshots(): void {
+  deleteSnapshots(listFileKeys('snapshot'));
+}
