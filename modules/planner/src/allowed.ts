@@ -1,4 +1,5 @@
-import type { Day, Slot } from './day';
+import type { Day } from './day';
+import type { Slot } from './slots';
 import type { PlanQuery } from './types';
 
 export type Allowed = {

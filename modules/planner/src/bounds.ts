@@ -1,78 +1,99 @@
 import type { Problem } from './problem';
-import { listFirstReachable } from './reachable';
-import { fillCostTable, makeCostTable, type Stage } from './stage';
+import { PER_MINUTE_WAITED } from './rank';
+import { findEarliestEnd, findFirstFrom } from './slots';
+import { fillCostTable, type Stage } from './stage';
 
-export type Bounds = {
-  /** The stage of a plan with no films yet. */
-  start: Stage;
+export type Bounds = { start: Stage | null; places: Uint8Array; size: number };
 
-  /** By film: its place among the tracked films. All other films share the track after the last. */
-  tracks: Uint8Array;
-  stageCount: number;
-};
-
-function makeDeadEnd(stepCount: number): Stage {
-  const { leastVia, leastFrom, nextCheaper } = makeCostTable(stepCount);
-  leastFrom.fill(Infinity);
-  return { leastVia, leastFrom, nextCheaper, next: [], completeFrom: Infinity, costOfMissingFilms: 0 };
-}
-
-/**
- * Works out the least that finishing a plan can cost, under every rule but one: a film that is not tracked
- * may repeat. `trackedFilms` opens with the must films; `seen` is a bit mask over it.
- */
 export function computeBounds(problem: Problem, trackedFilms: readonly number[]): Bounds {
-  const { steps, mustFilms, lastChances, fewestFilms, mostFilms, maxFilms, perMissingFilm } = problem;
+  const { steps, slots, runs, requiredFilms, shortest, longest, maxFilms, weights, breakMin } = problem;
   const untracked = trackedFilms.length;
-  const tracks = new Uint8Array(problem.filmsInDay).fill(untracked);
-  trackedFilms.forEach((film, track) => (tracks[film] = track));
-  const { byFilmCount, byFilmSeen } = listFirstReachable(problem);
-  const deadEnd = makeDeadEnd(steps.length);
-  const stages = new Map<number, Stage>();
+  const places = new Uint8Array(problem.filmsInDay).fill(untracked);
+  trackedFilms.forEach((film, place) => (places[film] = place));
+  const stages = new Map<number, Stage | null>();
+  const ends = [-Infinity];
+  for (let count = 0; count < longest; count++) ends.push(findEarliestEnd(slots, ends[count]! + breakMin));
+  let size = 0;
 
-  function findCompleteFrom(count: number, seen: number, mustsLeft: number): number {
-    if (count < fewestFilms || mustsLeft > 0) return Infinity;
-    if (count === maxFilms) return 0;
+  function makeStage(
+    count: number,
+    heldBits: number,
+    untrackedCount: number,
+    requiredLeft: number,
+  ): Stage | null {
+    const canGrow = count < longest;
+    const length = canGrow ? steps.length + 1 : 0;
+    const next: Stage['next'] = new Array(untracked + 1);
+    const stage = {
+      leastIfTaken: new Float64Array(length).fill(Infinity),
+      leastFrom: new Float64Array(length).fill(Infinity),
+      nextCheaper: new Uint16Array(length).fill(length),
+      next,
+      canGrow,
+      canEnd: count >= shortest && requiredLeft === 0,
+      isFull: count === maxFilms,
+      heldBits,
+      untrackedCount,
+      perStart: count === 0 ? weights.perFirstStart : PER_MINUTE_WAITED,
+      costOfMissingFilms: (maxFilms - count) * weights.perMissingFilm,
+    };
+    if (!canGrow) return stage;
 
-    // The plan has to end too late for the last showing of every film that it lacks.
-    for (const { film, index } of lastChances) if (!(seen & (1 << tracks[film]!))) return index + 1;
-    return 0;
-  }
-
-  function makeStage(count: number, seen: number, mustsLeft: number): Stage {
-    const isFull = count === mostFilms;
-    const { leastVia, leastFrom, nextCheaper } = isFull ? deadEnd : makeCostTable(steps.length);
-    const next: Stage[] = [];
-    const completeFrom = findCompleteFrom(count, seen, mustsLeft);
-    const costOfMissingFilms = (maxFilms - count) * perMissingFilm;
-    const stage = { leastVia, leastFrom, nextCheaper, next, completeFrom, costOfMissingFilms };
-    if (isFull) return stage;
-
-    let from = byFilmCount[count]!;
-    for (let track = 0; track < untracked; track++) {
-      const bit = 1 << track;
-      if (seen & bit) {
-        next[track] = deadEnd;
-        from = Math.max(from, byFilmSeen[trackedFilms[track]!]!);
-      } else {
-        next[track] = reachStage(count + 1, seen | bit, track < mustFilms.length ? mustsLeft - 1 : mustsLeft);
-      }
+    let end = ends[count]!;
+    let to = slots.length;
+    for (let place = 0; place < untracked; place++) {
+      const run = runs[trackedFilms[place]!]!;
+      if (heldBits & (1 << place)) {
+        if (run.firstEnd > end) end = run.firstEnd;
+      } else if (place < requiredFilms.length && run.lastIndex < to) to = run.lastIndex + 1;
     }
-    next[untracked] = reachStage(count + 1, seen, mustsLeft);
-    fillCostTable(stage, steps, tracks, from);
+    const from = findFirstFrom(slots, end + breakMin);
+    if (from >= to) {
+      stage.canGrow = false;
+      return stage.canEnd ? stage : null;
+    }
+    for (let place = 0; place < untracked; place++) {
+      const bit = 1 << place;
+      next[place] =
+        heldBits & bit
+          ? null
+          : reachStage(
+              count + 1,
+              heldBits | bit,
+              untrackedCount,
+              place < requiredFilms.length ? requiredLeft - 1 : requiredLeft,
+            );
+    }
+    next[untracked] =
+      untrackedCount < untrackedFilms
+        ? reachStage(count + 1, heldBits, untrackedCount + 1, requiredLeft)
+        : null;
+    if (steps.length > slots.length) {
+      fillCostTable(stage, problem, places, slots.length, steps.length);
+      stage.leastFrom[slots.length] = Infinity;
+    }
+    fillCostTable(stage, problem, places, from, to);
+    size += to - from + 20;
     return stage;
   }
 
-  function reachStage(count: number, seen: number, mustsLeft: number): Stage {
-    if (count + mustsLeft > mostFilms) return deadEnd;
-
-    // Plans of `maxFilms` films are complete whatever they hold, so they share a stage.
-    const key = count === maxFilms ? count : seen * (maxFilms + 1) + count;
+  function reachStage(
+    count: number,
+    heldBits: number,
+    untrackedCount: number,
+    requiredLeft: number,
+  ): Stage | null {
+    if (count + requiredLeft > longest) return null;
+    const key = count === maxFilms ? count : heldBits * (maxFilms + 1) + count;
     let stage = stages.get(key);
-    if (!stage) stages.set(key, (stage = makeStage(count, seen, mustsLeft)));
+    if (stage === undefined)
+      stages.set(key, (stage = makeStage(count, heldBits, untrackedCount, requiredLeft)));
     return stage;
   }
 
-  const start = reachStage(0, 0, mustFilms.length);
-  return { start, tracks, stageCount: stages.size };
+  const untrackedFilms = runs.filter(
+    ({ film, showingCount }) => showingCount > 0 && places[film] === untracked,
+  ).length;
+  const start = reachStage(0, 0, 0, requiredFilms.length);
+  return { start, places, size };
 }

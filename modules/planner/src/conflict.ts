@@ -1,16 +1,8 @@
 import type { Allowed } from './allowed';
-import { findFirstFrom, type Slot } from './day';
+import { findEarliestEnd } from './slots';
 import type { PlanQuery } from './types';
 
-function findEarliestEnd(slots: readonly Slot[], freeAt: number): number {
-  let earliest = Infinity;
-  for (let i = findFirstFrom(slots, freeAt); i < slots.length && slots[i]!.start < earliest; i++) {
-    earliest = Math.min(earliest, slots[i]!.end);
-  }
-  return earliest;
-}
-
-/** Must films that fit in no order but would without any one of them. Empty when all of them fit. */
+/** Required films that fit in no order but would without any one of them. Empty when all of them fit. */
 export function findConflict({ slots, requiredFilmIds }: Allowed, query: PlanQuery): string[] {
   // One film more than a plan holds is sure to contain a conflict.
   const filmIds = requiredFilmIds.slice(0, query.maxFilms + 1);

@@ -1,9 +1,7 @@
 import type { Showing } from '@cinema/showtimes';
 
 import { toMinutes } from '../../showtimes/src/minutes';
-
-/** A showing in numbers: minutes of the business date, and its film counted from 0. */
-export type Slot = { showing: Showing; film: number; start: number; end: number };
+import type { Slot } from './slots';
 
 export type Day = {
   /** By start, then end, then id. Ties between plans follow this order, never the input's. */
@@ -26,16 +24,4 @@ export function prepareDay(showings: readonly Showing[]): Day {
     end: toMinutes(showing.date, showing.end),
   }));
   return { slots: slots.sort(compareSlots), filmsById };
-}
-
-/** The index of the first slot that starts at `minute` or later; `slots.length` if none does. */
-export function findFirstFrom(slots: readonly Slot[], minute: number): number {
-  let low = 0;
-  let high = slots.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (slots[middle]!.start < minute) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }

@@ -12,9 +12,11 @@ export function findPlans(day: Day, query: PlanQuery): PlanResult {
 
   // One plan beyond the cap is what proves that the cap was reached.
   const best = problem ? search(problem, MAX_RESULTS + 1) : [];
+  const capped = best.length > MAX_RESULTS;
+  if (capped) best.pop();
   return {
-    combinations: best.slice(0, MAX_RESULTS),
-    capped: best.length > MAX_RESULTS,
+    combinations: best,
+    capped,
     conflictFilmIds: best.length > 0 ? [] : findConflict(allowed, query),
   };
 }

@@ -1,21 +1,31 @@
+// A plan's rank is its sort's keys packed into one integer, lower first. With `maxFilms` 4, take this plan:
+//
+//   A 600–700, B 715–800, C 810–900        one film missing, 15 + 10 minutes waited
+//
+//   mostFilms        1 × 32768 + 25 × 8          =     32,968
+//   leastWait                    25 × 8 + 1 × 1  =        201
+//   earliestStart  600 × 32768 + 25 × 8 + 1 × 1  = 19,661,001
+//   earliestEnd    900 × 32768 + 25 × 8 + 1 × 1  = 29,491,401
+//
+// A wait is one showing's start less another's end, so each showing can pay its own share of the rank, its
+// cost, without knowing its neighbours. Under `earliestEnd`:
+//
+//   A, first                  − 700 × 8          =     −5,600
+//   B                 715 × 8 − 800 × 8          =       −680
+//   C, last           810 × 8 + 900 × 32768 + 1  = 29,497,681, which makes 29,491,401 again.
 import type { Sort } from './types';
 
-// A plan's rank is one integer, lower first. Each weight exceeds all that the weights below it can add up to:
-// a plan is fewer than 8 films short of the maximum, and waits fewer than 4096 minutes.
-const TIE_BREAK = 1;
+// Each weight exceeds all that the weights below it can add up to: a plan is fewer than 8 films short of the
+// maximum, and waits fewer than 4096 minutes.
+const LAST_KEY = 1;
 export const PER_MINUTE_WAITED = 8;
 const FIRST_KEY = PER_MINUTE_WAITED * 4096;
 
-type RankWeights = { perMissingFilm: number; perStartMinute: number; perEndMinute: number };
+export type RankWeights = { perMissingFilm: number; perFirstStart: number; perLastEnd: number };
 
 export const RANK_WEIGHTS: Record<Sort, RankWeights> = {
-  mostFilms: { perMissingFilm: FIRST_KEY, perStartMinute: 0, perEndMinute: 0 },
-  leastWait: { perMissingFilm: TIE_BREAK, perStartMinute: 0, perEndMinute: 0 },
-  earliestStart: { perMissingFilm: TIE_BREAK, perStartMinute: FIRST_KEY, perEndMinute: 0 },
-  earliestEnd: { perMissingFilm: TIE_BREAK, perStartMinute: 0, perEndMinute: FIRST_KEY },
+  mostFilms: { perMissingFilm: FIRST_KEY, perFirstStart: 0, perLastEnd: 0 },
+  leastWait: { perMissingFilm: LAST_KEY, perFirstStart: 0, perLastEnd: 0 },
+  earliestStart: { perMissingFilm: LAST_KEY, perFirstStart: FIRST_KEY, perLastEnd: 0 },
+  earliestEnd: { perMissingFilm: LAST_KEY, perFirstStart: 0, perLastEnd: FIRST_KEY },
 };
-
-/** The total wait, in minutes, of a plan of this rank under any sort. */
-export function getWait(rank: number): number {
-  return ((rank % FIRST_KEY) / PER_MINUTE_WAITED) | 0;
-}

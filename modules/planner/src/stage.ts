@@ -1,57 +1,60 @@
-import type { Step } from './problem';
+import { type Holding, mayHoldAll } from './completion';
+import type { Problem } from './problem';
+import { PER_MINUTE_WAITED } from './rank';
 
-/** For a plan at some stage, what finishing it costs at the least. Each array is by step index. */
-type CostTable = {
-  /** If that step is taken next. */
-  leastVia: Float64Array;
-
-  /** If that step or any later one is taken next. One longer than the steps. */
+export type Stage = Holding & {
+  leastIfTaken: Float64Array;
   leastFrom: Float64Array;
-
-  /** The first later step with a lower `leastVia`; the number of steps if there is none. */
   nextCheaper: Uint16Array;
-};
-
-/** All that the bounds know of a plan so far: how many films it has, and which tracked films among them. */
-export type Stage = CostTable & {
-  /** The stage that one more film leads to, by that film's track. */
-  next: Stage[];
-
-  /** The plan is complete if its last step's `followFrom` is at least this. */
-  completeFrom: number;
+  next: (Stage | null)[];
+  canEnd: boolean;
+  canGrow: boolean;
+  perStart: number;
   costOfMissingFilms: number;
 };
 
-export function makeCostTable(stepCount: number): CostTable {
-  return {
-    leastVia: new Float64Array(stepCount),
-    leastFrom: new Float64Array(stepCount + 1),
-    nextCheaper: new Uint16Array(stepCount),
-  };
-}
-
-/** Fills a stage's table back to the step at `from`. The tables of its next stages are already filled. */
-export function fillCostTable(stage: Stage, steps: readonly Step[], tracks: Uint8Array, from: number): void {
-  const { next, leastVia, leastFrom, nextCheaper } = stage;
-  const stepCount = steps.length;
+export function fillCostTable(
+  stage: Stage,
+  { steps, filmsToHold, weights }: Problem,
+  places: Uint8Array,
+  from: number,
+  to: number,
+): void {
+  const { next, leastIfTaken, leastFrom, nextCheaper, perStart } = stage;
+  const { perLastEnd } = weights;
+  const none = steps.length;
+  const untracked = next.length - 1;
   let least = Infinity;
-  leastFrom[stepCount] = least;
-  for (let i = stepCount - 1; i >= from; i--) {
+  for (let i = to - 1; i >= from; i--) {
     const step = steps[i]!;
-    const { followFrom } = step;
-    const after = next[tracks[step.film]!]!;
-    let cost = step.cost;
-    if (followFrom >= after.completeFrom) cost += step.costAsLast + after.costOfMissingFilms;
-    else cost += after.leastFrom[followFrom]!;
+    const { slot } = step;
+    const after = next[places[slot.film]!];
+    let cost = Infinity;
+    if (after) {
+      if (after.canGrow) {
+        cost = after.leastFrom[step.followFrom]!;
+        if (step.beforeMeal.length > 0)
+          for (const index of step.beforeMeal) cost = Math.min(cost, after.leastIfTaken[index]!);
+        cost -= slot.end * PER_MINUTE_WAITED;
+      }
+      if (after.canEnd) {
+        let films;
+        if (after.isFull || ((films = filmsToHold[i]) && mayHoldAll(films, after, places, untracked))) {
+          const asLast = slot.end * perLastEnd + after.costOfMissingFilms;
+          if (asLast < cost) cost = asLast;
+        }
+      }
+      cost += slot.start * perStart;
+    }
 
-    let cheaper = stepCount;
+    let cheaper = none;
     if (cost <= least) {
       least = cost;
     } else {
       cheaper = i + 1;
-      while (leastVia[cheaper]! >= cost) cheaper = nextCheaper[cheaper]!;
+      while (leastIfTaken[cheaper]! >= cost) cheaper = nextCheaper[cheaper]!;
     }
-    leastVia[i] = cost;
+    leastIfTaken[i] = cost;
     leastFrom[i] = least;
     nextCheaper[i] = cheaper;
   }

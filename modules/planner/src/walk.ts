@@ -1,86 +1,88 @@
-import { chooseNextBand, findLeast, FIRST_BAND, listBelow } from './bands';
 import type { Bounds } from './bounds';
-import { keep, makeKeeper, trimToBest } from './keeper';
+import { findFilmToAdd } from './completion';
 import type { Problem } from './problem';
-import { getWait } from './rank';
+import { PER_MINUTE_WAITED } from './rank';
+import { offer, type Shortlist, type Trail } from './shortlist';
 import type { Stage } from './stage';
-import type { Combination } from './types';
 
-/** The best plans in order, or the film whose repeats made the walk give up. */
-type Outcome = { plans: Combination[] } | { repeatedFilm: number };
+export type DeadEnds = { left: number; byFilm: Uint32Array };
 
-/**
- * Walks depth first, once for each band of ranks from `floor` up to `ceiling`, until `wanted` plans are found
- * or none are left. Gives up when one film has led to `patience` dead ends by repeating.
- */
-export function walk(problem: Problem, { start, tracks }: Bounds, wanted: number, patience: number): Outcome {
-  const { steps, filmsInDay } = problem;
-  const stepCount = steps.length;
-  const keeper = makeKeeper<Combination>(wanted);
-  const path: string[] = [];
-  const isOnPath = new Uint8Array(filmsInDay);
-  const repeats = new Uint32Array(filmsInDay);
-  let repeatedFilm: number | undefined;
-  let firstStart = '';
-  let floor = 0;
-  let ceiling = 0;
+export function walk(
+  problem: Problem,
+  { start, places }: Bounds,
+  floor: number,
+  ceiling: number,
+  shortlist: Shortlist,
+  deadEnds: DeadEnds,
+): number {
+  const { steps, filmsInDay, filmsToHold } = problem;
+  const { perLastEnd } = problem.weights;
+  const stepCount = problem.slots.length;
+  const isInPlan = new Uint8Array(filmsInDay);
+  const { byFilm } = deadEnds;
   let leastSkipped = Infinity;
 
-  // Tries the steps from `from` up to `to` as film number `filmCount`.
-  function extend(stage: Stage, filmCount: number, spent: number, from: number, to: number): void {
-    const { next, leastVia, nextCheaper } = stage;
-    for (let i = from; i < to;) {
-      const bound = spent + leastVia[i]!;
+  function extend(stage: Stage, before: Trail | null, spent: number, from: number, to: number): void {
+    const { next, leastIfTaken, nextCheaper, perStart } = stage;
+    for (let i = from; i < to; i++) {
+      const bound = spent + leastIfTaken[i]!;
       if (bound >= ceiling) {
         if (bound < leastSkipped) leastSkipped = bound;
-        i = nextCheaper[i]!;
+        i = nextCheaper[i]! - 1;
         continue;
       }
 
-      const { showing, film, followFrom, cost } = steps[i++]!;
-      if (isOnPath[film]) {
-        if (++repeats[film]! < patience) continue;
-        repeatedFilm = film;
-        ceiling = -Infinity;
-        return;
+      const step = steps[i]!;
+      const { slot } = step;
+      const { film } = slot;
+      if (isInPlan[film]) {
+        byFilm[film]!++;
+        if (--deadEnds.left < 0) return;
+        continue;
       }
 
-      const after = next[tracks[film]!]!;
-      path[filmCount - 1] = showing.id;
-      if (followFrom < after.completeFrom) {
-        isOnPath[film] = 1;
-        extend(after, filmCount + 1, spent + cost, followFrom, stepCount);
-        isOnPath[film] = 0;
-      } else if (bound >= floor) {
-        // The plan is complete, so its bound is its rank.
-        const showingIds = path.slice(0, filmCount);
-        const totalWaitMin = getWait(bound);
-        keep(keeper, { showingIds, filmCount, totalWaitMin, firstStart, lastEnd: showing.end }, bound);
-        if (keeper.cutoff < ceiling) ceiling = keeper.cutoff;
+      const after = next[places[film]!]!;
+      if (after.isFull) {
+        if (bound >= floor) {
+          offer(shortlist, slot, before, bound);
+          if (shortlist.cutoff < ceiling) ceiling = shortlist.cutoff;
+        }
+        continue;
       }
+      const arrived = spent + slot.start * perStart;
+      isInPlan[film] = 1;
+      const films = after.canEnd && filmsToHold[i];
+      if (films) {
+        const rank = arrived + slot.end * perLastEnd + after.costOfMissingFilms;
+        const filmToAdd = findFilmToAdd(films, isInPlan);
+        if (filmToAdd !== undefined) {
+          if (rank < ceiling && places[filmToAdd] === next.length - 1) {
+            byFilm[filmToAdd]!++;
+            if (--deadEnds.left < 0) return;
+          }
+        } else if (rank >= ceiling) {
+          if (rank < leastSkipped) leastSkipped = rank;
+        } else {
+          if (rank >= floor) {
+            offer(shortlist, slot, before, rank);
+            if (shortlist.cutoff < ceiling) ceiling = shortlist.cutoff;
+          }
+          isInPlan[film] = 0;
+          continue;
+        }
+      }
+      if (after.canGrow) {
+        const trail = { slot, before };
+        const left = arrived - slot.end * PER_MINUTE_WAITED;
+        if (step.beforeMeal.length > 0)
+          for (const index of step.beforeMeal) extend(after, trail, left, index, index + 1);
+        extend(after, trail, left, step.followFrom, stepCount);
+        if (deadEnds.left < 0) return;
+      }
+      isInPlan[film] = 0;
     }
   }
 
-  // By opening step: no plan that is yet to be found ranks better than this.
-  const bestLeft = start.leastVia.map((cost, index) => steps[index]!.costAsFirst + cost);
-  let band = FIRST_BAND;
-  let found = 0;
-  while (found < wanted) {
-    floor = findLeast(bestLeft);
-    if (floor === Infinity) break;
-    ceiling = floor + band;
-    for (const opening of listBelow(bestLeft, ceiling)) {
-      if (bestLeft[opening]! >= ceiling) break;
-      firstStart = steps[opening]!.showing.start;
-      leastSkipped = Infinity;
-      extend(start, 1, steps[opening]!.costAsFirst, opening, opening + 1);
-      bestLeft[opening] = leastSkipped;
-    }
-    if (repeatedFilm !== undefined) return { repeatedFilm };
-
-    const gained = keeper.items.length - found;
-    found += gained;
-    band = chooseNextBand(band, gained, wanted - found);
-  }
-  return { plans: trimToBest(keeper) };
+  extend(start!, null, 0, 0, stepCount);
+  return leastSkipped;
 }
