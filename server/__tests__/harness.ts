@@ -12,6 +12,8 @@ import { startWithStandIns } from '../testing/standIns';
 /** 09:00 in Seoul on the invented date. */
 export const MORNING = Date.parse('2027-01-09T00:00Z');
 
+export const pick = (records, key) => records.map((record) => record[key]);
+
 const cleanUps = [];
 afterEach(async () => {
   for (const close of cleanUps.splice(0).reverse()) await close();

@@ -22,6 +22,7 @@ describe.each(CHAINS)('chain %s', (chain) => {
     for (const { branchCode } of (await server.cinemas(chain)).cinemas) {
       const { showings, headers } = await server.showings(chain, { branch: branchCode });
       const hit = showings.filter(({ filmId }) => filmId === 'sample-film-1');
+      const cartoon = showings.filter(({ filmId }) => filmId === 'sample-film-3');
       const overlaps = showings.filter((a) =>
         showings.some((b) => a !== b && a.screen === b.screen && a.start <= b.start && b.start < a.end),
       );
@@ -33,7 +34,12 @@ describe.each(CHAINS)('chain %s', (chain) => {
       expect(showings.some(({ seatsLeft }) => seatsLeft > 0 && seatsLeft < 10)).toBe(true);
       expect(showings.some(({ start }) => start.startsWith('2027-01-10'))).toBe(true);
       expect(showings.some(({ filmTitle }) => filmTitle.length > 30)).toBe(true);
-      expect(distinct(hit, 'format').size).toBeGreaterThan(1);
+      expect(distinct(hit, 'specialHall')).toEqual(new Set([true, undefined]));
+      expect(cartoon.map(({ formatEn }) => formatEn).join()).toMatch(/(?=.*Dubbed)(?=.*Subtitled)/);
+      expect([...distinct(showings, 'formatEn')]).toContain('2D Stage Greeting');
+      for (const { format, formatEn = format, screen, screenEn = screen } of showings) {
+        expect(formatEn + screenEn.replace(/^\d+관$/, '')).toMatch(/^[ -~]+$/);
+      }
       expect(distinct(showings, 'dayPassEligible')).toEqual(
         new Set(chain === 'A' ? [true, false, null] : [null]),
       );

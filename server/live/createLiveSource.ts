@@ -13,7 +13,7 @@ import {
 
 import { BadRequest, ChainFailure } from '../errors';
 import { type Log, logToConsole } from '../log';
-import { toShowings } from '../showingRows';
+import { toShowings } from '../rows/toShowings';
 import { type CinemaKey, type Expiring, type Source, toCinemaId } from '../source';
 import { type ChainClient, createChainClient } from './chainClient';
 import { type ListedCinema, toCinemas } from './cinemaRows';
@@ -51,7 +51,7 @@ type Outcome = Expiring<Pick<ShowingsReply, 'status' | 'message'>>;
 
 function findFlawInDay(showingCount: number, skipped: number): string | undefined {
   if (showingCount > MAX_SHOWINGS_PER_DAY) return `more than ${MAX_SHOWINGS_PER_DAY} showings`;
-  return skipped > 0 ? 'a showing with neither an end nor a runtime' : undefined;
+  return skipped > 0 ? 'a showing with no believable end' : undefined;
 }
 
 export function createLiveSource(options: LiveOptions = {}): Required<Source> {
@@ -119,7 +119,7 @@ export function createLiveSource(options: LiveOptions = {}): Required<Source> {
 
     const request = format.createRequest(listed ?? cinema, date);
     const { rows, flaw } = await fetchRows(chain, request, format, deadline);
-    const { showings, skipped } = toShowings(rows, cinema, date, format.mergeRows);
+    const { showings, skipped } = toShowings(rows, cinema, date);
     return {
       ...judge(chain, flaw ?? findFlawInDay(showings.length, skipped), showings, SHOWINGS_LIFE_MS),
       fetchedAt: new Date(now()).toISOString(),

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { name, version } from '../../package.json';
-import type { MergeRows, ShowingRow } from '../showingRows';
+import type { ShowingRow } from '../rows/showingRow';
 
 export const USER_AGENT = `${name}/${version} (unofficial showtime planner)`;
 
@@ -32,6 +32,5 @@ export type Reader = {
   showings: ListFormat<ShowingRow> & {
     needsRegionCode?: true;
     createRequest: (cinema: Pick<CinemaRow, 'branchCode' | 'regionCode'>, date: string) => ChainRequest;
-    mergeRows?: MergeRows;
   };
 };

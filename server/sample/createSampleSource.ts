@@ -1,7 +1,7 @@
 import { SAMPLE_BRANCH_PREFIX } from '@cinema/showtimes';
 
 import { BadRequest } from '../errors';
-import { toShowings } from '../showingRows';
+import { toShowings } from '../rows/toShowings';
 import { type Source, toCinemaId } from '../source';
 import { SAMPLE_CINEMAS } from './cinemas';
 import { inventRows } from './timetable';

@@ -101,7 +101,7 @@ export function inventShowingsReply(chain: Chain, showings: readonly InventedSho
   return JSON.stringify(replies[chain]);
 }
 
-/** Each cinema gets a region entry of its own; Lotte's codes count from `0001`. */
+/** Each cinema gets a region entry of its own; their codes count from `0001`. */
 export function inventCinemasReply(chain: Chain, invented: readonly InventedCinema[] = [{}]): string {
   const cinemas = invented.map((cinema, index) => ({
     ...PLAIN_CINEMA,
@@ -135,10 +135,11 @@ export function inventCinemasReply(chain: Chain, invented: readonly InventedCine
     },
     C: {
       statCd: 0,
-      areaBrchList: cinemas.map(({ branch, name, nameEn, region, raw }) => ({
+      areaBrchList: cinemas.map(({ area, branch, name, nameEn, region, raw }) => ({
         brchNo: branch,
         brchNm: name,
         brchEngNm: nameEn,
+        areaCd: area.DetailDivisionCode,
         areaCdNm: region,
         brchBokdUnableAt: 'N',
         ...raw,

@@ -1,13 +1,20 @@
 import { z } from 'zod';
 
+import type { ShowingRow } from '../../rows/showingRow';
 import * as field from '../fields';
 import type { Reader } from '../reader';
-import { toFormat, toSeatsLeft, toTitles } from '../rowRules';
+import { describeVersion, isOrdinary, isSpecialProjection } from '../versions';
 
 const ORDINARY_GRADE = '01';
-const VERSION_IN_TITLE = /[(,]\s*(더빙|자막)\s*[,)]/;
+const PLAIN_FORMAT = /^2D(\((자막|더빙)\))?$/;
+const OPEN = '운영중';
 
 const regionSchema = z.object({ regnGrpNm: field.optionalText, siteList: field.list });
+const siteSchema = z.object({
+  siteNo: field.branchCode,
+  siteNm: field.text,
+  bzplcOperStusNm: field.optionalText,
+});
 
 const showingRowSchema = z.object({
   siteNo: field.branchCode,
@@ -16,14 +23,17 @@ const showingRowSchema = z.object({
   movNm: field.text,
   movEnm: field.optionalText,
   movkndDsplNm: field.optionalText,
+  movkndDsplEnm: field.optionalText,
   sbtdivNm: field.optionalText,
   sascnsGradNm: field.optionalText,
   sascnsGradCd: field.optionalCode,
+  tcscnsGradNm: field.optionalText,
   tcscnsGradCd: field.optionalCode,
   videoAddexpCdNm: field.optionalText,
   iceconYn: field.optionalCode,
   scnsNo: field.text,
   scnsNm: field.optionalText,
+  scnsEnm: field.optionalText,
   scnsrtTm: field.startTime,
   scnendTm: field.endTime,
   frSeatCnt: field.count,
@@ -31,16 +41,51 @@ const showingRowSchema = z.object({
   cntlYn: field.optionalCode,
 });
 
+type CgvRow = z.infer<typeof showingRowSchema>;
+
 function toPath(call: string, query: Record<string, string> = {}): string {
   return `/api/v1/booking/${call}?${new URLSearchParams({ coCd: 'A420', ...query })}`;
 }
 
+function hasSpecialGrade(row: CgvRow): boolean {
+  return [row.tcscnsGradCd, row.sascnsGradCd].some((grade) => grade !== '' && grade !== ORDINARY_GRADE);
+}
+
 // No field marks the pass. All that is known is that special halls are excluded.
-function judgeDayPass(row: z.infer<typeof showingRowSchema>): boolean | null {
-  const grades = [row.tcscnsGradCd, row.sascnsGradCd];
-  if (grades.some((grade) => grade !== '' && grade !== ORDINARY_GRADE)) return false;
-  const isPlain = row.movkndDsplNm === '2D' && row.videoAddexpCdNm === '' && row.iceconYn === 'N';
-  return isPlain && !grades.includes('') ? true : null;
+function judgeDayPass(row: CgvRow, format: string): boolean | null {
+  if (hasSpecialGrade(row)) return false;
+  const isPlain = PLAIN_FORMAT.test(format) && row.videoAddexpCdNm === '' && row.iceconYn === 'N';
+  return isPlain && row.tcscnsGradCd && row.sascnsGradCd ? true : null;
+}
+
+function toShowingRow(row: CgvRow): ShowingRow {
+  const version = describeVersion({
+    title: row.movNm,
+    titleEn: row.movEnm,
+    projection: row.movkndDsplNm,
+
+    // `IMAX LASER 2D` already names the hall that CGV classes as 아이맥스.
+    halls: [isSpecialProjection(row.movkndDsplNm) ? '' : row.tcscnsGradNm, row.sascnsGradNm],
+    isSpecialHall: hasSpecialGrade(row) || !isOrdinary(row.sascnsGradNm),
+    language: row.sbtdivNm,
+    tags: [row.videoAddexpCdNm],
+  });
+  return {
+    branchCode: row.siteNo,
+    date: row.scnYmd,
+    filmId: row.movNo,
+    ...version,
+    terms: [[row.movkndDsplNm, row.movkndDsplEnm]],
+    screenId: row.scnsNo,
+    screen: row.scnsNm,
+    screenEn: row.scnsEnm,
+    start: row.scnsrtTm,
+    end: row.scnendTm,
+    runtimeMin: null,
+    seatsLeft: row.cntlYn === 'Y' ? null : row.frSeatCnt,
+    seatsTotal: row.stcnt,
+    dayPassEligible: judgeDayPass(row, version.format),
+  };
 }
 
 // A region that cannot be read counts as one broken row.
@@ -56,13 +101,12 @@ export const cgv: Reader = {
     createRequest: () => ({ path: toPath('searchRegnList') }),
     rows: z.object({ data: field.list }).transform(({ data }) => data.flatMap(listSites)),
     row: z
-      .object({ region: z.string(), site: z.object({ siteNo: field.branchCode, siteNm: field.text }) })
-      .transform(({ region, site }) => ({
-        branchCode: site.siteNo,
-        name: site.siteNm,
-        nameEn: undefined,
-        region,
-      })),
+      .object({ region: z.string(), site: siteSchema })
+      .transform(({ region, site }) =>
+        (site.bzplcOperStusNm.replaceAll(' ', '') || OPEN) === OPEN
+          ? { branchCode: site.siteNo, name: site.siteNm, nameEn: undefined, region }
+          : null,
+      ),
   },
 
   showings: {
@@ -74,24 +118,6 @@ export const cgv: Reader = {
       }),
     }),
     rows: z.object({ data: field.list }).transform(({ data }) => data),
-    row: showingRowSchema.transform((row) => ({
-      branchCode: row.siteNo,
-      date: row.scnYmd,
-      filmId: row.movNo,
-      ...toTitles(row.movNm, row.movEnm),
-      format: toFormat(
-        row.movkndDsplNm,
-        [row.sascnsGradNm],
-        row.sbtdivNm || VERSION_IN_TITLE.exec(row.movNm)?.[1],
-      ),
-      screenId: row.scnsNo,
-      screen: row.scnsNm,
-      start: row.scnsrtTm,
-      end: row.scnendTm,
-      runtimeMin: null,
-      seatsLeft: toSeatsLeft(row.frSeatCnt, row.cntlYn !== 'Y'),
-      seatsTotal: row.stcnt,
-      dayPassEligible: judgeDayPass(row),
-    })),
+    row: showingRowSchema.transform(toShowingRow),
   },
 };

@@ -1,16 +1,20 @@
 import { z } from 'zod';
 
-import type { ShowingRow } from '../../showingRows';
+import { keepIfEnglish } from '../../rows/english';
+import type { ShowingRow } from '../../rows/showingRow';
 import * as field from '../fields';
 import { type ChainRequest, type Reader, USER_AGENT } from '../reader';
-import { keepIfEnglish, toFormat, toSeatsLeft, toTitles } from '../rowRules';
+import { describeVersion, isOrdinary } from '../versions';
 
 // The other division lists the same cinemas again, by hall type.
 const REGIONAL_DIVISION = '1';
-const VERSIONS = new Map([
+const LANGUAGES = new Map([
   ['100', '자막'],
   ['50', '더빙'],
 ]);
+
+// Art-house screens have a type of their own, but are not among the chain's special halls.
+const ART_HOUSE = /^아르떼/;
 
 const itemsSchema = z
   .object({ Items: field.list })
@@ -41,10 +45,15 @@ const showingRowSchema = z.object({
   MovieNameUS: field.optionalText,
   FilmNameKR: field.optionalText,
   FourDTypeNameKR: field.optionalText,
+  FourDTypeNameUS: field.optionalText,
   ScreenDivisionNameKR: field.optionalText,
+  ScreenDivisionNameUS: field.optionalText,
+  AccompanyTypeNameKR: field.optionalText,
+  AccompanyTypeNameUS: field.optionalText,
   TranslationDivisionCode: field.optionalText,
   ScreenID: field.text,
   ScreenNameKR: field.optionalText,
+  ScreenNameUS: field.optionalText,
   StartTime: field.startTime,
   EndTime: field.endTime,
 
@@ -54,12 +63,15 @@ const showingRowSchema = z.object({
   IsBookingYN: field.optionalCode,
 });
 
-function createRequest(MethodName: string, keys: Record<string, string>): ChainRequest {
+type LotteRow = z.infer<typeof showingRowSchema>;
+
+function createRequest(MethodName: string, keys: Record<string, string> = {}): ChainRequest {
   const paramList = JSON.stringify({
     MethodName,
     channelType: 'HO',
     osType: 'W',
     osVersion: USER_AGENT,
+    memberOnNo: '0',
     ...keys,
   });
   return {
@@ -78,16 +90,40 @@ function nameRegions(areas: unknown[]): Map<string, string> {
   return names;
 }
 
-// A class with unknown seats may have some, so it keeps the showing from being sold out.
-function addSeats(first: number | null, second: number | null): number | null {
-  return first === null || second === null ? first || second || null : first + second;
+function findSeatsLeft({ IsBookingYN, BookingSeatCount }: LotteRow): number | null {
+  if (IsBookingYN === 'E') return 0;
+  return (IsBookingYN || 'Y') === 'Y' ? BookingSeatCount : null;
 }
 
-function mergeSeatClasses(first: ShowingRow, second: ShowingRow): ShowingRow {
+function toShowingRow(row: LotteRow): ShowingRow {
+  const halls = [row.FourDTypeNameKR, row.ScreenDivisionNameKR];
   return {
-    ...((second.seatsTotal ?? 0) > (first.seatsTotal ?? 0) ? second : first),
-    seatsLeft: addSeats(first.seatsLeft, second.seatsLeft),
-    seatsTotal: addSeats(first.seatsTotal, second.seatsTotal),
+    branchCode: row.CinemaID || undefined,
+    date: row.PlayDt,
+    filmId: row.RepresentationMovieCode,
+    ...describeVersion({
+      title: row.MovieNameKR,
+      titleEn: row.MovieNameUS,
+      projection: row.FilmNameKR,
+      halls,
+      isSpecialHall: halls.some((hall) => !isOrdinary(hall) && !ART_HOUSE.test(hall)),
+      language: LANGUAGES.get(row.TranslationDivisionCode),
+      tags: [row.AccompanyTypeNameKR],
+    }),
+    terms: [
+      [row.FourDTypeNameKR, row.FourDTypeNameUS],
+      [row.ScreenDivisionNameKR, row.ScreenDivisionNameUS],
+      [row.AccompanyTypeNameKR, row.AccompanyTypeNameUS],
+    ],
+    screenId: row.ScreenID,
+    screen: row.ScreenNameKR,
+    screenEn: row.ScreenNameUS,
+    start: row.StartTime,
+    end: row.EndTime,
+    runtimeMin: null,
+    seatsLeft: findSeatsLeft(row),
+    seatsTotal: row.TotalSeatCount,
+    dayPassEligible: null,
   };
 }
 
@@ -95,7 +131,7 @@ export const lotte: Reader = {
   isSuccess: z.object({ IsOK: field.text }).transform(({ IsOK }) => IsOK.toLowerCase() === 'true'),
 
   cinemas: {
-    createRequest: () => createRequest('GetTicketingPageTOBE', { memberOnNo: '0' }),
+    createRequest: () => createRequest('GetTicketingPageTOBE'),
     rows: z
       .object({
         Cinemas: z.object({ Cinemas: itemsSchema }),
@@ -129,25 +165,6 @@ export const lotte: Reader = {
         representationMovieCode: '',
       }),
     rows: z.object({ PlaySeqs: itemsSchema }).transform(({ PlaySeqs }) => PlaySeqs),
-    row: showingRowSchema.transform((row) => ({
-      branchCode: row.CinemaID || undefined,
-      date: row.PlayDt,
-      filmId: row.RepresentationMovieCode,
-      ...toTitles(row.MovieNameKR, row.MovieNameUS),
-      format: toFormat(
-        row.FilmNameKR,
-        [row.FourDTypeNameKR, row.ScreenDivisionNameKR],
-        VERSIONS.get(row.TranslationDivisionCode),
-      ),
-      screenId: row.ScreenID,
-      screen: row.ScreenNameKR,
-      start: row.StartTime,
-      end: row.EndTime,
-      runtimeMin: null,
-      seatsLeft: row.IsBookingYN === 'E' ? 0 : toSeatsLeft(row.BookingSeatCount, row.IsBookingYN === 'Y'),
-      seatsTotal: row.TotalSeatCount,
-      dayPassEligible: null,
-    })),
-    mergeRows: mergeSeatClasses,
+    row: showingRowSchema.transform(toShowingRow),
   },
 };
