@@ -1,6 +1,6 @@
 import type { Showing } from '@cinema/showtimes';
+import { toMinutes } from '@cinema/showtimes/minutes';
 
-import { toMinutes } from '../../showtimes/src/minutes';
 import type { Slot } from './slots';
 
 export type Day = {

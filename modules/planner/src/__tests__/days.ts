@@ -1,6 +1,6 @@
 import type { Showing } from '@cinema/showtimes';
+import { LAST_MINUTE, toStamp } from '@cinema/showtimes/minutes';
 
-import { LAST_MINUTE, toStamp } from '../../../showtimes/src/minutes';
 import { COUNT_FILTERS, type PlanQuery, SORTS } from '../types';
 
 export const DEFAULT_QUERY: PlanQuery = {

@@ -1,7 +1,7 @@
 // The rules with no cleverness, for the tests and the benchmark to hold the search against.
 import type { Showing } from '@cinema/showtimes';
+import { toMinutes } from '@cinema/showtimes/minutes';
 
-import { toMinutes } from '../../../showtimes/src/minutes';
 import type { Combination, PlanQuery, Sort } from '../types';
 
 type Timed = { showing: Showing; start: number; end: number };
