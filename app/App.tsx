@@ -1,11 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashScreen } from '@/components/feedback/CrashScreen';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { useStartUp } from '@/hooks/useStartUp';
-import { ErrorBoundary } from '@/providers/ErrorBoundary';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { WordingProvider } from '@/providers/WordingProvider';
 
@@ -22,7 +23,7 @@ export function App(): ReactElement | null {
         <ThemeProvider>
           <StatusBar style="auto" />
           <WordingProvider>
-            <ErrorBoundary onRestart={() => setHasCrashed(true)}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={() => setHasCrashed(true)}>
               <RootNavigator startsAtHome={hasCrashed} />
               <ToastHost />
             </ErrorBoundary>

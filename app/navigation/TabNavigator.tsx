@@ -5,14 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Layer } from '@/components/layout/Layer';
 import { Glyph } from '@/components/text/Glyph';
+import { useBarHeights } from '@/hooks/useBarHeights';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
-import { TAB_BAR_HEIGHT } from '@/lib/layout';
 
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { ArchiveNavigator } from './ArchiveNavigator';
 import { PlanNavigator } from './PlanNavigator';
 import type { TabRoutes } from './routes';
+import { TabButton } from './TabButton';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -23,8 +24,12 @@ function describeTab(title: string, glyph: 'film' | 'bookmark' | 'settings'): Bo
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => (
-      <Glyph name={focused ? glyph : `${glyph}-outline`} size={24} tone={focused ? 'accent' : 'secondary'} />
+    tabBarIcon: ({ focused, size }) => (
+      <Glyph
+        name={focused ? glyph : `${glyph}-outline`}
+        size={size}
+        tone={focused ? 'accent' : 'secondary'}
+      />
     ),
   };
 }
@@ -32,6 +37,7 @@ function describeTab(title: string, glyph: 'film' | 'bookmark' | 'settings'): Bo
 export function TabNavigator(): ReactElement {
   const { t } = useWording();
   const { secondary } = usePalette();
+  const { tabBar } = useBarHeights();
   const { bottom } = useSafeAreaInsets();
 
   return (
@@ -43,7 +49,8 @@ export function TabNavigator(): ReactElement {
           tabBarInactiveTintColor: secondary,
           tabBarAllowFontScaling: false,
           tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
-          tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+          tabBarStyle: { height: tabBar + bottom },
+          tabBarButton: (props) => <TabButton {...props} />,
         }}
       >
         <Tabs.Screen name="PlanTab" component={PlanNavigator} options={describeTab(t('tabs.plan'), 'film')} />

@@ -1,8 +1,12 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 const OPTIONS: StackNavigationOptions = {
   headerShown: false,
+
+  // Left unset, iOS's swipe back would go off with the animation.
+  gestureEnabled: Platform.OS === 'ios',
 
   // Without the flex, a long screen grows the web page instead of scrolling.
   cardStyle: { flex: 1 },

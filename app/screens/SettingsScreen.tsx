@@ -36,6 +36,7 @@ export function SettingsScreen(): ReactElement {
               options={LANGUAGES}
               value={language}
               getLabel={(option) => t(`settings.languages.${option}`)}
+              isSnug
               className="max-w-full"
               onChange={setLanguage}
             />

@@ -10,7 +10,6 @@ import { Stepper } from '@/components/forms/Stepper';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Sheet } from '@/components/layout/Sheet';
 import { useWording } from '@/hooks/useWording';
-import { FILMS_RANGE } from '@/lib/limits';
 import { offersDayPass } from '@/utils/tuning/query';
 
 export function DetailsSheet(): ReactElement {
@@ -26,7 +25,7 @@ export function DetailsSheet(): ReactElement {
           <Row label={t('details.maxFilms')}>
             <Stepper
               value={state.maxFilms}
-              range={FILMS_RANGE}
+              choices={[2, 3, 4, 5, 6]}
               text={String(state.maxFilms)}
               labels={{
                 group: t('details.maxFilms'),

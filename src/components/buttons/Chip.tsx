@@ -4,12 +4,22 @@ import { View } from 'react-native';
 import { AppText } from '../text/AppText';
 import { Tappable } from './Tappable';
 
-type ChipProps = ComponentProps<typeof Tappable> & { label: string; isOn?: boolean; leading?: ReactNode };
+type ChipProps = ComponentProps<typeof Tappable> & {
+  label: string;
+  isOn?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+
+  /** Ends a long label with an ellipsis. */
+  isOneLine?: boolean;
+};
 
 export function Chip({
   label,
   isOn = false,
   leading,
+  trailing,
+  isOneLine,
   role = 'button',
   className = '',
   ...props
@@ -28,11 +38,13 @@ export function Chip({
         {leading}
         <AppText
           variant="control"
+          numberOfLines={isOneLine ? 1 : undefined}
           tone={isOn ? 'accent' : 'label'}
           className={`shrink text-center ${isOn ? 'font-semibold' : 'font-normal'}`}
         >
           {label}
         </AppText>
+        {trailing}
       </View>
     </Tappable>
   );

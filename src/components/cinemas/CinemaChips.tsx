@@ -1,6 +1,6 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { myCinemasAtom } from '@/atoms/cinemas/favourites';
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
@@ -10,18 +10,22 @@ import { MARGIN } from '@/lib/layout';
 import { Chip } from '../buttons/Chip';
 import { ChainBadge } from './ChainBadge';
 
+// How much of the row shows before the current chip.
+const PEEK = 3 * MARGIN;
+
 export function CinemaChips(): ReactElement | null {
   const wording = useWording();
+  const { width } = useWindowDimensions();
   const cinemas = useAtomValue(myCinemasAtom);
   const [state, updateState] = useAtom(plannerStateAtom);
   const row = useRef<ScrollView>(null);
   const [lefts, setLefts] = useState<Record<string, number>>({});
 
-  // The current cinema's chip comes into view, with the end of the one before it.
+  // The current cinema's chip comes into view.
   const currentLeft = state.cinema ? lefts[state.cinema.id] : undefined;
   useEffect(() => {
     if (currentLeft !== undefined)
-      row.current?.scrollTo({ x: Math.max(0, currentLeft - 4 * MARGIN), animated: false });
+      row.current?.scrollTo({ x: Math.max(0, currentLeft - PEEK), animated: false });
   }, [currentLeft]);
 
   if (cinemas.length === 0) return null;
@@ -40,6 +44,8 @@ export function CinemaChips(): ReactElement | null {
             aria-label={wording.cinema(cinema)}
             label={wording.branch(cinema)}
             leading={<ChainBadge chain={cinema.chain} />}
+            isOneLine
+            style={{ maxWidth: width - PEEK - MARGIN }}
             isOn={cinema.id === state.cinema?.id}
             onPress={() => updateState({ cinema })}
           />

@@ -23,7 +23,7 @@ export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): Reac
 
   return (
     <View className="min-h-row flex-row flex-wrap content-center items-center justify-end pl-4 pr-1">
-      <View className="shrink grow py-2" style={{ flexBasis: 112 * textScale }}>
+      <View className="max-w-full grow py-2" style={{ flexBasis: 112 * textScale }}>
         <CinemaName cinema={cinema} />
       </View>
       <View className="flex-row">

@@ -5,8 +5,8 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toastAtom } from '@/atoms/toast';
+import { useBarHeights } from '@/hooks/useBarHeights';
 import { useWording } from '@/hooks/useWording';
-import { TAB_BAR_HEIGHT } from '@/lib/layout';
 
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../text/AppText';
@@ -17,6 +17,7 @@ const SHOWN_WITH_UNDO_MS = 8000;
 
 export function ToastHost(): ReactElement {
   const { t } = useWording();
+  const { tabBar } = useBarHeights();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useAtom(toastAtom);
 
@@ -39,7 +40,7 @@ export function ToastHost(): ReactElement {
       role="status"
       pointerEvents="box-none"
       className="absolute inset-x-4 items-center"
-      style={{ bottom: bottom + TAB_BAR_HEIGHT + 3 }}
+      style={{ bottom: bottom + tabBar + 3 }}
     >
       {toast && (
         <Animated.View

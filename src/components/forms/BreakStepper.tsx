@@ -7,15 +7,21 @@ import { BREAK_RANGE } from '@/lib/limits';
 
 import { Stepper } from './Stepper';
 
-export function BreakStepper(): ReactElement {
+const { min, max, step } = BREAK_RANGE;
+const BREAK_CHOICES = Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
+
+/** `isLabelled` is for where no row says what the minutes are. */
+type BreakStepperProps = { isLabelled?: boolean };
+
+export function BreakStepper({ isLabelled }: BreakStepperProps): ReactElement {
   const { t } = useWording();
   const [{ breakMin }, updateState] = useAtom(plannerStateAtom);
 
   return (
     <Stepper
       value={breakMin}
-      range={BREAK_RANGE}
-      text={t('common.minutes', { minutes: breakMin })}
+      choices={BREAK_CHOICES}
+      text={t(isLabelled ? 'home.breakOf' : 'common.minutes', { minutes: breakMin })}
       labels={{ group: t('home.break'), less: t('home.shorterBreak'), more: t('home.longerBreak') }}
       onChange={(minutes) => updateState({ breakMin: minutes })}
     />

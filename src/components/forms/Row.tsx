@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
@@ -13,22 +13,33 @@ const LABEL_WIDTH = 96;
 
 type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked'> & {
   label: string;
+  note?: string;
   tone?: 'label' | 'accent';
   children?: ReactNode;
   onPress?: () => void;
 };
 
-export function Row({ label, tone, children, onPress, ...props }: RowProps): ReactElement {
+export function Row({ label, note, tone, children, onPress, ...props }: RowProps): ReactElement {
+  const textScale = useTextScale();
+  const noteId = useId();
+
+  // A phone reads the hint, and a browser the description.
+  const described = note && { 'aria-label': label, accessibilityHint: note, 'aria-describedby': noteId };
   const content = (
     <>
-      <AppText tone={tone} className="shrink grow py-2" style={{ flexBasis: LABEL_WIDTH * useTextScale() }}>
-        {label}
-      </AppText>
+      <View className="max-w-full grow py-2" style={{ flexBasis: LABEL_WIDTH * textScale }}>
+        <AppText tone={tone}>{label}</AppText>
+        {note && (
+          <AppText id={noteId} variant="note" tone="secondary">
+            {note}
+          </AppText>
+        )}
+      </View>
       {children}
     </>
   );
   return onPress ? (
-    <Tappable className={ROW} onPress={onPress} {...props}>
+    <Tappable className={ROW} onPress={onPress} {...described} {...props}>
       {content}
     </Tappable>
   ) : (

@@ -14,6 +14,9 @@ type SegmentsProps<T> = {
 
   /** Two options to a line, for a narrow column. */
   isGrid?: boolean;
+
+  /** Only as wide as its options, to stand beside a label. Yoga would give growing options the whole line. */
+  isSnug?: boolean;
 };
 
 export function Segments<T extends string>({
@@ -24,6 +27,7 @@ export function Segments<T extends string>({
   onChange,
   className = '',
   isGrid,
+  isSnug,
 }: SegmentsProps<T>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
@@ -33,7 +37,7 @@ export function Segments<T extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
-          className={`grow px-0.5 py-1.5 ${isGrid ? 'w-1/2' : ''}`}
+          className={`px-0.5 py-1.5 ${isSnug ? '' : 'grow'} ${isGrid ? 'w-1/2' : ''}`}
           onPress={() => onChange(option)}
         >
           <View

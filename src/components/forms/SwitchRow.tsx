@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Row } from './Row';
 
-type SwitchRowProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
+type SwitchRowProps = { label: string; note?: string; isOn: boolean; onChange: (isOn: boolean) => void };
 
 /** The whole row is the switch, so the toggle is only its picture. */
-export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, note, isOn, onChange }: SwitchRowProps): ReactElement {
   return (
-    <Row label={label} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <Row label={label} note={note} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <View
         className={`my-2 w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-accent' : 'items-start bg-divider'}`}
       >

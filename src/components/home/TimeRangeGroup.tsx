@@ -55,7 +55,7 @@ export function TimeRangeGroup(): ReactElement {
               role="radio"
               label={t(`home.presets.${choice}`)}
               isOn={choice === chosen}
-              className="min-w-[30%] grow"
+              className="grow basis-[30%]"
               onPress={() => handleChoose(choice)}
             />
           ))}

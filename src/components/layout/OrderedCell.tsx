@@ -1,2 +1,2 @@
-/** A phone's screen reader follows the cells' positions, so FlashList's own cell will do. */
-export const OrderedCell = undefined;
+/** A phone's screen reader follows the cells' positions, so they need no sorting. */
+export { GuardedCell as OrderedCell } from './GuardedCell';

@@ -1,7 +1,9 @@
 import { type ReactElement, type RefObject, useLayoutEffect } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { View } from 'react-native';
 
-type OrderedCellProps = ViewProps & { ref: RefObject<View & HTMLElement>; style: { top: number } };
+import { type CellProps, GuardedCell } from './GuardedCell';
+
+type OrderedCellProps = CellProps & { ref: RefObject<View & HTMLElement>; style: { top: number } };
 
 // Moving an element takes its focus away, so the others move around the focused one.
 function sortCells(parent: HTMLElement): void {
@@ -29,5 +31,5 @@ export function OrderedCell({ ref, ...props }: OrderedCellProps): ReactElement {
     if (ref.current.querySelector(':focus-visible')) ref.current.scrollIntoView({ block: 'center' });
   }
 
-  return <View ref={ref} onFocus={handleFocus} {...props} />;
+  return <GuardedCell ref={ref} onFocus={handleFocus} {...props} />;
 }

@@ -1,5 +1,7 @@
-import { Children, type ReactElement } from 'react';
+import { Children, type ReactElement, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
+
+import { MAX_TEXT_SCALE } from '@/lib/layout';
 
 const VARIANTS = {
   title: { size: 'text-[1.75rem] leading-[2.25rem]', isHeavy: true },
@@ -25,7 +27,11 @@ const TONES = {
   white: 'text-white',
 };
 
-type AppTextProps = TextProps & { variant?: keyof typeof VARIANTS; tone?: keyof typeof TONES };
+type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
+  variant?: keyof typeof VARIANTS;
+  tone?: keyof typeof TONES;
+};
 
 export function AppText({
   variant = 'body',
@@ -41,6 +47,7 @@ export function AppText({
 
   return (
     <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       className={`${size} ${face || ''} ${TONES[tone]} ${className}`}
       {...props}
