@@ -47,5 +47,7 @@ export function inventPlan(...showings: Showing[]): Plan {
     showings,
     colorIndexes: showings.map((_, index) => index),
     totalWaitMin: 20,
+    meals: [],
+    seatsReadAt: cachedAt,
   };
 }

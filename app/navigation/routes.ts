@@ -15,7 +15,7 @@ export type TabRoutes = {
 type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes>;
   CinemaSearch: undefined;
-  Details: undefined;
+  Details: { over: 'results' } | undefined;
   Films: undefined;
 };
 

@@ -43,6 +43,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
         <ResultsBody
           cinema={cinema}
           onOpenPlan={handleOpenPlan}
+          onOpenDetails={() => navigation.navigate('Details', { over: 'results' })}
           onOpenFilms={() => navigation.navigate('Films')}
         />
       </Page>

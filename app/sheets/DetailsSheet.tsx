@@ -1,48 +1,42 @@
-import { DAY_PASS_CHAIN } from '@cinema/showtimes';
-import { useAtom } from 'jotai';
+import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
-import { plannerStateAtom } from '@/atoms/planning/plannerState';
+import { stripDateAtom } from '@/atoms/planning/plannerState';
+import { tuningAtom } from '@/atoms/planning/tuning';
+import { DetailsForm } from '@/components/details/DetailsForm';
 import { Group } from '@/components/forms/Group';
 import { Row } from '@/components/forms/Row';
-import { Stepper } from '@/components/forms/Stepper';
-import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Sheet } from '@/components/layout/Sheet';
+import { Glyph } from '@/components/text/Glyph';
+import { usePlanCount } from '@/hooks/usePlanCount';
 import { useWording } from '@/hooks/useWording';
-import { offersDayPass } from '@/utils/tuning/query';
 
-export function DetailsSheet(): ReactElement {
-  const wording = useWording();
-  const [state, updateState] = useAtom(plannerStateAtom);
+import type { ScreenProps } from '../navigation/routes';
 
-  const { t } = wording;
+export function DetailsSheet({ navigation, route }: ScreenProps<'Details'>): ReactElement {
+  const { t } = useWording();
+  const tuning = useAtomValue(tuningAtom);
+  const stripDate = useAtomValue(stripDateAtom);
+  const planCount = usePlanCount(tuning);
+
+  // After midnight, Home shows today while the open results are still yesterday's.
+  const isOverResults = route.params?.over === 'results';
+  const subtitle = isOverResults || stripDate === tuning.date ? planCount : null;
 
   return (
-    <Sheet title={t('details.title')}>
-      <ScrollView contentContainerClassName="gap-4 p-4">
-        <Group>
-          <Row label={t('details.maxFilms')}>
-            <Stepper
-              value={state.maxFilms}
-              choices={[2, 3, 4, 5, 6]}
-              text={String(state.maxFilms)}
-              labels={{
-                group: t('details.maxFilms'),
-                less: t('details.fewerFilms'),
-                more: t('details.moreFilms'),
-              }}
-              onChange={(maxFilms) => updateState({ maxFilms })}
-            />
-          </Row>
-        </Group>
-        {offersDayPass(state) && (
-          <Group note={t('details.dayPassNote', { chain: wording.chain(DAY_PASS_CHAIN) })}>
-            <SwitchRow
-              label={t('details.dayPassOnly')}
-              isOn={state.dayPassOnly}
-              onChange={(dayPassOnly) => updateState({ dayPassOnly })}
-            />
+    <Sheet title={t('details.title')} subtitle={subtitle ?? undefined} isSubtitleLive>
+      <ScrollView contentContainerClassName="gap-3 p-4">
+        <DetailsForm />
+        {isOverResults && (
+          <Group>
+            <Row
+              label={t('films.title')}
+              note={t('details.filmsNote')}
+              onPress={() => navigation.replace('Films')}
+            >
+              <Glyph name="chevron-forward" size={18} tone="secondary" />
+            </Row>
           </Group>
         )}
       </ScrollView>

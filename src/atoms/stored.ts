@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { atom, type Setter, type WritableAtom } from 'jotai';
 import { atomWithLazy } from 'jotai/utils';
 
@@ -21,7 +22,7 @@ export function createPreferenceAtom<T>(store: Store<T>, createDefault: () => T)
   return atom(
     (get) => get(valueAtom),
     (get, set, value: T) => {
-      if (value === get(valueAtom)) return;
+      if (isEqual(value, get(valueAtom))) return;
       set(valueAtom, value);
       writeOrReport(set, () => store.save(value));
     },
@@ -37,9 +38,10 @@ export function createCollectionAtom<T>(
     (get) => get(itemsAtom),
     (get, set, change: (items: T[]) => T[]) =>
       writeOrReport(set, () => {
-        const items = change(store.read() ?? get(itemsAtom));
-        store.save(items);
-        set(itemsAtom, items);
+        const stored = store.read() ?? get(itemsAtom);
+        const items = change(stored);
+        if (!isEqual(items, stored)) store.save(items);
+        if (!isEqual(items, get(itemsAtom))) set(itemsAtom, items);
       }),
   );
 }

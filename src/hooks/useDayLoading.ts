@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useLayoutEffect, useRef } from 'react';
 
-import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
+import { daySlotAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
 
 /** Loads the chosen day as Results opens, and again only if it has lost that day: a new date, or a cleared cache. */
 export function useDayLoading(): void {
   const isFocused = useIsFocused();
-  const isMissing = useAtomValue(dayLoadAtom) === null;
+  const slot = useAtomValue(daySlotAtom);
   const loadDay = useSetAtom(loadDayAtom);
-  const hasOpened = useRef(false);
+  const openedSlot = useRef<typeof slot>(null);
 
   useLayoutEffect(() => {
-    if (hasOpened.current && !(isMissing && isFocused)) return;
-    hasOpened.current = true;
+    if (!isFocused || slot === openedSlot.current) return;
+    openedSlot.current = slot;
     void loadDay('open');
-  }, [isMissing, isFocused, loadDay]);
+  }, [slot, isFocused, loadDay]);
 }

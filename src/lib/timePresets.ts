@@ -10,3 +10,12 @@ export const TIME_PRESETS = {
 };
 
 export const TIME_PRESET_NAMES = Object.keys(TIME_PRESETS) as (keyof typeof TIME_PRESETS)[];
+
+export const FINISH_PRESETS = [22 * 60, 23 * 60, 24 * 60];
+
+export const MEAL_KINDS = ['lunch', 'dinner'] as const;
+
+export const MEAL_WINDOWS = {
+  lunch: { start: 11 * 60 + 30, end: 14 * 60 + 30 },
+  dinner: { start: 17 * 60 + 30, end: 20 * 60 + 30 },
+};

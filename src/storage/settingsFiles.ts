@@ -4,5 +4,5 @@ import { adConsentSchema, LANGUAGES } from '@/lib/models';
 
 import { defineJsonFile } from './files/jsonFile';
 
-export const languageFile = defineJsonFile('language', 'settings', z.enum(LANGUAGES));
-export const adConsentFile = defineJsonFile('ad-consent', 'settings', adConsentSchema);
+export const languageFile = defineJsonFile('language', { topic: 'settings', schema: z.enum(LANGUAGES) });
+export const adConsentFile = defineJsonFile('ad-consent', { topic: 'settings', schema: adConsentSchema });

@@ -5,8 +5,16 @@ import { defineJsonFile, type JsonFile, listFileKeys } from './files/jsonFile';
 // A browser gives a site about 5 MB, which the cache must not take from saved plans.
 const MAX_SNAPSHOTS = 24;
 
+function addUnconfirmedAndWithdrawn(snapshot: object): object {
+  return { ...snapshot, unconfirmedIds: [], isWithdrawn: false };
+}
+
 function getSnapshotFile(key: string): JsonFile<FetchSnapshot> {
-  return defineJsonFile(`snapshot.${key}`, 'cache', fetchSnapshotSchema);
+  return defineJsonFile(`snapshot.${key}`, {
+    topic: 'cache',
+    schema: fetchSnapshotSchema,
+    migrations: [addUnconfirmedAndWithdrawn],
+  });
 }
 
 function deleteSnapshots(keys: string[]): void {

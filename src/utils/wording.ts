@@ -9,11 +9,12 @@ import {
   parseSeoulTime,
   REGIONS,
   type Showing,
+  toMinutes,
 } from '@cinema/showtimes';
 import type { TFunction } from 'i18next';
 import memoize from 'lodash.memoize';
 
-import type { Film, Language, Plan } from '@/lib/models';
+import type { Film, Language, MealKind, Plan, Version } from '@/lib/models';
 
 /** How the app's records read in one language. */
 export type Wording = {
@@ -25,12 +26,18 @@ export type Wording = {
   /** Chain and branch, and the sample label where it applies. */
   cinema: (cinema: Cinema) => string;
   title: (film: Film) => string;
-  format: (format: string) => string;
+  format: (version: Version) => string;
+
+  /** Start and title. */
+  showing: (showing: Showing) => string;
 
   /** Format and screen. */
   hall: (showing: Showing) => string;
   seats: (showing: Showing) => string;
-  gap: (minutes: number) => string;
+  duration: (minutes: number) => string;
+
+  /** The time between two films, named after the meals that it holds. */
+  gap: (minutes: number, meals: readonly MealKind[]) => string;
 
   /** The number of films, and the waiting. */
   totals: (plan: Plan) => string[];
@@ -51,7 +58,16 @@ export function createWording(t: TFunction, language: Language): Wording {
 
   // Every card repeats these, and i18next is slow to fill them in.
   const describeCount = memoize((films: number) => t('plan.filmCount', { films }));
-  const describeWait = memoize((minutes: number) => t('plan.waiting', { minutes }));
+  const describeDuration = memoize((total: number) => {
+    const [hours, minutes] = [Math.floor(total / 60), total % 60];
+    return t(`plan.durations.${hours === 0 ? 'minutes' : minutes === 0 ? 'hours' : 'both'}`, {
+      hours,
+      minutes,
+    });
+  });
+  const describeWait = memoize((minutes: number) => t('plan.waiting', { time: describeDuration(minutes) }));
+  const describeGap = memoize((minutes: number) => t('plan.gap', { time: describeDuration(minutes) }));
+  const describeMeal = memoize((kind: MealKind) => t(`plan.meals.${kind}`));
   const describeScreen = memoize((number: string) => t('plan.screen', { number }));
   const describeSeats = memoize((count: number) => t('plan.seats', { count }));
 
@@ -66,16 +82,24 @@ export function createWording(t: TFunction, language: Language): Wording {
         isSampleCinema(cinema) && t('common.sample'),
       ),
     title: ({ filmTitle, filmTitleEn }) => pickName(filmTitle, filmTitleEn),
-    format: (format) => format.replace(/자막|더빙/g, (tag) => tags[tag as keyof typeof tags]),
-    hall({ format, screen }) {
-      const number = /^(\d+)관?$/.exec(screen)?.[1];
-      return joinFacts(wording.format(format), number ? describeScreen(number) : screen);
+    format: ({ format, formatEn }) =>
+      pickName(format, formatEn).replace(/자막|더빙/g, (tag) => tags[tag as keyof typeof tags]),
+    showing: (showing) =>
+      `${formatMinutes(toMinutes(showing.date, showing.start))} ${wording.title(showing)}`,
+    hall(showing) {
+      const number = /^(\d+)관?$/.exec(showing.screen)?.[1];
+      const screen = number ? describeScreen(number) : pickName(showing.screen, showing.screenEn);
+      return joinFacts(wording.format(showing), screen);
     },
     seats({ soldOut, seatsLeft }) {
       if (soldOut) return t('plan.soldOut');
       return seatsLeft === null ? t('plan.seatsUnknown') : describeSeats(seatsLeft);
     },
-    gap: memoize((minutes) => t('plan.gap', { minutes })),
+    duration: describeDuration,
+    gap: (minutes, meals) =>
+      meals.length > 0
+        ? `${meals.map((kind) => describeMeal(kind)).join(', ')} ${describeDuration(minutes)}`
+        : describeGap(minutes),
     totals: ({ showings, totalWaitMin }) => [describeCount(showings.length), describeWait(totalWaitMin)],
     summary: (plan) => joinFacts(...wording.totals(plan)),
 

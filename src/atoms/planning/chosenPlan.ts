@@ -1,7 +1,6 @@
 import { atom } from 'jotai';
 
-import type { Plan } from '@/lib/models';
-import type { Tuning } from '@/utils/tuning/query';
+import type { Plan, Tuning } from '@/lib/models';
 
 import { snapshotAtom } from '../snapshots/currentDay';
 import { tuningAtom } from './tuning';

@@ -1,33 +1,33 @@
+import isEqual from 'fast-deep-equal';
 import { atom } from 'jotai';
 
-import type { FilmFilter, ResultView } from '@/lib/models';
-import { filmMarksFile } from '@/storage/tuningFiles';
+import { DEFAULT_VIEW, NO_CHOICES, type Tuning } from '@/lib/models';
 import { resultViewFile } from '@/storage/tuningFiles';
-import type { Tuning } from '@/utils/tuning/query';
+import { areSameChoices } from '@/utils/tuning/choiceEdits';
 
-import { createCollectionAtom, createPreferenceAtom } from '../stored';
-import { cinemaAtom, plannerStateAtom } from './plannerState';
+import { createSteadyAtom } from '../steady';
+import { createPreferenceAtom } from '../stored';
+import { editChoicesAtom, filmChoicesAtom } from './filmChoices';
+import { plannerStateAtom } from './plannerState';
 
-const allMarksAtom = createCollectionAtom(filmMarksFile);
+export const resultViewAtom = createPreferenceAtom(resultViewFile, () => DEFAULT_VIEW);
 
-export const resultViewAtom = createPreferenceAtom<ResultView>(resultViewFile, () => ({
-  sort: 'mostFilms',
-  countFilter: 'all',
-  showAllOfCount: false,
-}));
-
-/** The current chain's film marks. Writing replaces them, and returns whether that was stored. */
-export const filmMarksAtom = atom(
-  (get) => get(allMarksAtom).filter(({ chain }) => chain === get(cinemaAtom)?.chain),
-  (get, set, marks: readonly FilmFilter[]) =>
-    set(allMarksAtom, (all) => [...all.filter(({ chain }) => chain !== get(cinemaAtom)?.chain), ...marks]),
+const steadyTuningAtom = createSteadyAtom(
+  (get): Tuning => ({ ...get(plannerStateAtom), ...get(resultViewAtom), ...get(filmChoicesAtom) }),
+  (a, b) => isEqual({ ...a, ...NO_CHOICES }, { ...b, ...NO_CHOICES }) && areSameChoices(a, b),
 );
 
+/** It is a new object only when it says something new. Write the fields to change. */
 export const tuningAtom = atom(
-  (get): Tuning => ({ state: get(plannerStateAtom), view: get(resultViewAtom), marks: get(filmMarksAtom) }),
-  (get, set, { state, view, marks }: Tuning) => {
-    if (state !== get(plannerStateAtom)) set(plannerStateAtom, state);
-    if (marks !== get(filmMarksAtom)) set(filmMarksAtom, marks);
-    set(resultViewAtom, view);
+  (get) => get(steadyTuningAtom),
+  (get, set, patch: Partial<Tuning>) => {
+    const before = get(steadyTuningAtom);
+    const { sort, countFilter, showAllOfCount, marks, versions, pins, onlyMustSees, ...state } = {
+      ...before,
+      ...patch,
+    };
+    set(plannerStateAtom, state);
+    set(resultViewAtom, { sort, countFilter, showAllOfCount });
+    set(editChoicesAtom, before, { marks, versions, pins, onlyMustSees });
   },
 );

@@ -7,11 +7,11 @@ import { attempt } from '@/utils/attempt';
 import { cinemaListsAtom, readCinemaLists } from '../cinemas/cinemaLists';
 import { writeOrReport } from '../stored';
 import { toastAtom } from '../toast';
-import { lastLoadAtom } from './currentDay';
+import { dayLoadsAtom } from './dayLoads';
 
 export const clearCacheAtom = atom(null, (_get, set) => {
   if (!writeOrReport(set, deleteCacheFiles)) return;
-  set(lastLoadAtom, null);
+  set(dayLoadsAtom);
   set(cinemaListsAtom, readCinemaLists());
   set(toastAtom, { key: 'settings.cacheCleared' });
 });

@@ -20,7 +20,7 @@ export function CompareLabel({ stop }: CompareLabelProps): ReactElement {
   const wording = useWording();
 
   const { showing, start, end } = stop;
-  const format = wording.format(showing.format);
+  const format = wording.format(showing);
   const lines = Math.floor((end - start - MINUTES_FOR_TIMES) / MINUTES_PER_LINE) - Number(showing.soldOut);
   const formatLines = format.length > CHARACTERS_PER_LINE && lines >= 4 ? 2 : 1;
 

@@ -3,12 +3,9 @@ import type { ReactElement } from 'react';
 
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
-import { BREAK_RANGE } from '@/lib/limits';
+import { BREAK_CHOICES } from '@/lib/limits';
 
 import { Stepper } from './Stepper';
-
-const { min, max, step } = BREAK_RANGE;
-const BREAK_CHOICES = Array.from({ length: (max - min) / step + 1 }, (_, index) => min + index * step);
 
 /** `isLabelled` is for where no row says what the minutes are. */
 type BreakStepperProps = { isLabelled?: boolean };

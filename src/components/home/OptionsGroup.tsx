@@ -1,10 +1,10 @@
-import { useAtom } from 'jotai';
+import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { homeLimitsAtom } from '@/atoms/planning/limits';
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
-import { isDayPassOn } from '@/utils/tuning/query';
 import { joinFacts } from '@/utils/wording';
 
 import { BreakStepper } from '../forms/BreakStepper';
@@ -17,8 +17,11 @@ import { Glyph } from '../text/Glyph';
 type OptionsGroupProps = { onOpenDetails: () => void };
 
 export function OptionsGroup({ onOpenDetails }: OptionsGroupProps): ReactElement {
-  const { t } = useWording();
+  const wording = useWording();
   const [state, updateState] = useAtom(plannerStateAtom);
+  const limits = useAtomValue(homeLimitsAtom);
+
+  const { t } = wording;
 
   return (
     <Group>
@@ -33,10 +36,7 @@ export function OptionsGroup({ onOpenDetails }: OptionsGroupProps): ReactElement
       <Row label={t('details.title')} onPress={onOpenDetails}>
         <View className="max-w-full flex-row items-center gap-1">
           <AppText tone="secondary" className="shrink">
-            {joinFacts(
-              isDayPassOn(state) && t('details.dayPass'),
-              t('details.upTo', { films: state.maxFilms }),
-            )}
+            {joinFacts(...limits.map(({ label }) => label && label(wording)))}
           </AppText>
           <Glyph name="chevron-forward" size={18} tone="secondary" />
         </View>

@@ -6,14 +6,14 @@ import type { ReactElement } from 'react';
 import { todayAtom } from '@/atoms/clock';
 import { dateAtom, plannerStateAtom } from '@/atoms/planning/plannerState';
 import { tuningAtom } from '@/atoms/planning/tuning';
-import { dayLoadAtom, hasDayPassedAtom } from '@/atoms/snapshots/currentDay';
+import { hasDayPassedAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
-import type { Change } from '@/utils/tuning/changes';
 import type { EmptyResult } from '@/utils/tuning/emptyResult';
+import type { Phrase } from '@/utils/tuning/rules/rule';
 
 import { PillButton } from '../buttons/PillButton';
 import { EmptyState } from '../feedback/EmptyState';
-import { FailureActions } from './FailureActions';
+import { NoSnapshot } from '../snapshots/NoSnapshot';
 
 /** `empty` is null while there is no snapshot to search. */
 type NoPlansProps = { cinema: Cinema; empty: EmptyResult | null };
@@ -21,7 +21,6 @@ type NoPlansProps = { cinema: Cinema; empty: EmptyResult | null };
 export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
   const wording = useWording();
   const navigation = useNavigation();
-  const failure = useAtomValue(dayLoadAtom)?.failure;
   const hasDayPassed = useAtomValue(hasDayPassedAtom);
   const today = useAtomValue(todayAtom);
   const date = useAtomValue(dateAtom);
@@ -29,11 +28,7 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
   const setTuning = useSetAtom(tuningAtom);
 
   const { t } = wording;
-  const chain = wording.chain(cinema.chain);
-
-  function describeChange({ kind, amount, unmarked = [] }: Change): string {
-    return t(`fixes.${kind}`, { amount, film: unmarked.map(wording.title).join() });
-  }
+  const list = (phrases: Phrase[]): string => phrases.map((phrase) => `\n• ${phrase(wording)}`).join('');
 
   if (hasDayPassed || empty?.cause === 'dayOver') {
     const isBeforeToday = date < today;
@@ -46,27 +41,23 @@ export function NoPlans({ cinema, empty }: NoPlansProps): ReactElement {
       </EmptyState>
     );
   }
-  if (!empty) {
-    return failure ? (
-      <EmptyState glyph="cloud-offline-outline" message={t(`failures.${failure}`, { chain })}>
-        <FailureActions chain={cinema.chain} />
-      </EmptyState>
-    ) : (
-      <EmptyState message={t('snapshot.loading', { chain })} />
-    );
-  }
+  if (!empty) return <NoSnapshot cinema={cinema} />;
 
-  const films = empty.conflict.map((film) => `\n• ${wording.title(film)}`).join('');
+  const sentences = [
+    t(`empty.${empty.cause}`, {
+      chain: wording.chain(cinema.chain),
+      films: list(empty.films),
+      limit: empty.maxFilms,
+    }),
+    ...(empty.obstacles.length > 0 ? [t('empty.obstacles', { rules: list(empty.obstacles) })] : []),
+  ];
   return (
-    <EmptyState
-      glyph="film-outline"
-      message={t(`empty.${empty.cause}`, { chain, films, limit: empty.maxFilms })}
-    >
-      {empty.fixes.map(({ changes, tuning }, index) => (
+    <EmptyState glyph="film-outline" message={sentences.join('\n\n')}>
+      {empty.fixes.map(({ steps, tuning }, index) => (
         <PillButton
           key={index}
           testID="fix"
-          label={changes.map(describeChange).join('\n+ ')}
+          label={steps.map(({ label }) => label(wording)).join('\n+ ')}
           onPress={() => setTuning(tuning)}
         />
       ))}

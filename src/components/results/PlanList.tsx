@@ -1,4 +1,4 @@
-import { type Combination, MAX_RESULTS } from '@cinema/planner';
+import type { Combination } from '@cinema/planner';
 import type { Cinema } from '@cinema/showtimes';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai';
@@ -7,17 +7,16 @@ import { View } from 'react-native';
 
 import type { Results } from '@/atoms/planning/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
-import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans/planKey';
 
 import { LIST_PROPS } from '../layout/listProps';
 import { PlanCard } from '../plans/PlanCard/PlanCard';
-import { AppText } from '../text/AppText';
-import { LiveText } from '../text/LiveText';
+import { SnapshotNotices } from '../snapshots/SnapshotNotices';
 import { NoPlans } from './NoPlans';
+import { ResultsStatus } from './ResultsStatus';
+import { RuleNotices } from './RuleNotices';
 import { ShortCountSwitch } from './ShortCountSwitch';
-import { SnapshotNotices } from './SnapshotNotices';
 
 // Cards kept for reuse are out of sight, yet each change redraws them.
 const SPARE_CARDS = 1;
@@ -39,15 +38,9 @@ export function PlanList({
   toolbar,
   onOpen,
 }: PlanListProps): ReactElement {
-  const { t } = useWording();
-  const { isLoading = false, failure = null } = useAtomValue(dayLoadAtom) ?? {};
+  const { isLoading, failure } = useAtomValue(dayLoadAtom);
   const loadDay = useSetAtom(loadDayAtom);
   const list = useRef<FlashListRef<Combination>>(null);
-
-  const count = results?.combinations.length ?? 0;
-  const status = results?.capped
-    ? t('results.capped', { limit: MAX_RESULTS })
-    : t('results.count', { count });
 
   // Tuning goes back to the best plan, and a failure to its notice; the clock leaves the scroll alone.
   useLayoutEffect(() => {
@@ -74,15 +67,9 @@ export function PlanList({
         <View className="gap-2 pb-2 pt-1">
           {toolbar}
           <SnapshotNotices cinema={cinema} />
+          <RuleNotices cinema={cinema} />
           {results && <ShortCountSwitch />}
-          {count > 0 && (
-            <AppText variant="note" tone="secondary">
-              <LiveText variant="note" tone="secondary">
-                {status}
-              </LiveText>{' '}
-              {t('results.mayChange')}
-            </AppText>
-          )}
+          {results && <ResultsStatus results={results} />}
         </View>
       }
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}

@@ -14,9 +14,19 @@ import { DetailPane } from './DetailPane';
 import { PlanList } from './PlanList';
 import { Toolbar } from './Toolbar/Toolbar';
 
-type ResultsBodyProps = { cinema: Cinema; onOpenPlan: (plan: Plan) => void; onOpenFilms: () => void };
+type ResultsBodyProps = {
+  cinema: Cinema;
+  onOpenPlan: (plan: Plan) => void;
+  onOpenFilms: () => void;
+  onOpenDetails: () => void;
+};
 
-export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProps): ReactElement {
+export function ResultsBody({
+  cinema,
+  onOpenPlan,
+  onOpenFilms,
+  onOpenDetails,
+}: ResultsBodyProps): ReactElement {
   const { isWide, isShort } = useWindowShape();
   const chosenPlan = useAtomValue(chosenPlanAtom);
 
@@ -25,10 +35,10 @@ export function ResultsBody({ cinema, onOpenPlan, onOpenFilms }: ResultsBodyProp
   const deferred = useDeferredValue(latest);
 
   // Only tuning may lag: plans of another snapshot would stand under the wrong notices.
-  const isSameSnapshot = deferred?.makePlan === latest?.makePlan;
+  const isSameSnapshot = deferred?.day.prepared === latest?.day.prepared;
   const results = isSameSnapshot ? deferred : latest;
 
-  const toolbar = <Toolbar onOpenFilms={onOpenFilms} />;
+  const toolbar = <Toolbar onOpenFilms={onOpenFilms} onOpenDetails={onOpenDetails} />;
   const bestPlan = results?.combinations[0] && results.makePlan(results.combinations[0]);
   const shownPlan = isWide ? (chosenPlan ?? bestPlan) : null;
 

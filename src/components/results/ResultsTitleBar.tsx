@@ -21,7 +21,7 @@ export function ResultsTitleBar({ cinema, onBack }: ResultsTitleBarProps): React
   const hasDayPassed = useAtomValue(hasDayPassedAtom);
   const today = useAtomValue(todayAtom);
   const snapshot = useAtomValue(snapshotAtom);
-  const isLoading = useAtomValue(dayLoadAtom)?.isLoading;
+  const { isLoading } = useAtomValue(dayLoadAtom);
   const loadDay = useSetAtom(loadDayAtom);
 
   const { t } = wording;

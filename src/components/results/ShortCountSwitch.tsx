@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { tuningAtom } from '@/atoms/planning/tuning';
 import { useWording } from '@/hooks/useWording';
-import { getShortCount } from '@/utils/tuning/query';
+import { getShortCount } from '@/utils/tuning/rules/listRules';
 
 import { SwitchRow } from '../forms/SwitchRow';
 import { AppText } from '../text/AppText';
@@ -16,17 +16,15 @@ export function ShortCountSwitch(): ReactElement | null {
   const films = getShortCount(tuning);
   if (films === null) return null;
 
-  const { view } = tuning;
-
   return (
     <View className="rounded-group border border-accent bg-tint pt-2.5">
       <AppText variant="note" className="-mb-1.5 px-4 font-semibold">
-        {t(view.showAllOfCount ? 'results.mayHaveRoom' : 'results.noRoom')}
+        {t(tuning.showAllOfCount ? 'results.mayHaveRoom' : 'results.noRoom')}
       </AppText>
       <SwitchRow
-        label={t('fixes.showAllOfCount', { amount: films })}
-        isOn={view.showAllOfCount}
-        onChange={(showAllOfCount) => setTuning({ ...tuning, view: { ...view, showAllOfCount } })}
+        label={t('rules.showAllOfCount', { films })}
+        isOn={tuning.showAllOfCount}
+        onChange={(showAllOfCount) => setTuning({ showAllOfCount })}
       />
     </View>
   );

@@ -1,4 +1,4 @@
-import { dateSchema, instantSchema, showingSchema } from '@cinema/showtimes';
+import { type Cinema, dateSchema, instantSchema, showingSchema } from '@cinema/showtimes';
 import { z } from 'zod';
 
 export const fetchSnapshotSchema = z.object({
@@ -8,8 +8,15 @@ export const fetchSnapshotSchema = z.object({
   status: z.enum(['ok', 'partial']),
   showings: z.array(showingSchema),
 
+  // Showings of an earlier fetch that a partial reply lacked.
+  unconfirmedIds: z.array(z.string()),
+
+  // The day is empty because its showings were taken back, not because none were published.
+  isWithdrawn: z.boolean(),
+
   // A film's place here picks its colour, and holds across refetches.
   filmOrder: z.array(z.string()),
 });
 
+export type CinemaDay = { cinema: Cinema; date: string };
 export type FetchSnapshot = z.infer<typeof fetchSnapshotSchema>;

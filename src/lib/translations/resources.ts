@@ -2,6 +2,7 @@ import * as archive from './archive';
 import * as cinemas from './cinemas';
 import * as common from './common';
 import * as dates from './dates';
+import * as details from './details';
 import * as empty from './empty';
 import * as films from './films';
 import * as home from './home';
@@ -18,6 +19,7 @@ export const en = {
   ...cinemas.en,
   ...common.en,
   ...dates.en,
+  ...details.en,
   ...empty.en,
   ...films.en,
   ...home.en,
@@ -35,6 +37,7 @@ export const ko: typeof en = {
   ...cinemas.ko,
   ...common.ko,
   ...dates.ko,
+  ...details.ko,
   ...empty.ko,
   ...films.ko,
   ...home.ko,

@@ -1,10 +1,10 @@
-import type { z } from 'zod';
-
 import { attempt } from '@/utils/attempt';
 
+import { listAsideCopies, setCopyAside } from './asideCopies';
 import { deleteFile, listFiles } from './disk';
-import { type FileCopy, readCopy, setCopyAside, writeCopy } from './fileCopies';
-import { reportProblem, type StorageTopic } from './problems';
+import { type FileCopy, readCopy, writeCopy } from './fileCopies';
+import { type FileFormat, getVersion } from './fileFormat';
+import { reportProblem } from './problems';
 
 const COPY_ENDING = /\.[ab]\.json$/;
 
@@ -21,13 +21,16 @@ export type JsonFile<T> = {
  * Nothing replaces a file atomically on a phone, so each file has two copies with a sequence number.
  * The older copy is always changed first: at every moment one of the two is whole and current.
  */
-export function defineJsonFile<T>(name: string, topic: StorageTopic, schema: z.ZodType<T>): JsonFile<T> {
+export function defineJsonFile<T>(name: string, format: FileFormat<T>): JsonFile<T> {
+  const { topic, join = (_returned, since) => since } = format;
+  const version = getVersion(format);
+
   // Only what people made is worth the space of a lasting second copy.
   const isMirrored = topic !== 'cache';
 
   function readOlderThenNewer(): [FileCopy<T>, FileCopy<T>] {
-    const a = readCopy(`${name}.a.json`, schema);
-    const b = readCopy(`${name}.b.json`, schema);
+    const a = readCopy(`${name}.a.json`, format);
+    const b = readCopy(`${name}.b.json`, format);
     return a.sequence <= b.sequence ? [a, b] : [b, a];
   }
 
@@ -46,26 +49,54 @@ export function defineJsonFile<T>(name: string, topic: StorageTopic, schema: z.Z
     return copies;
   }
 
-  return {
+  function writeCopies(data: T): void {
+    const [older, newer] = prepareChange();
+    writeCopy(older.name, version, newer.sequence + 1, data);
+
+    // The data is stored by now, and the next read mends a second copy that failed.
+    attempt(() =>
+      isMirrored ? writeCopy(newer.name, version, newer.sequence + 1, data) : deleteFile(newer.name),
+    );
+  }
+
+  function readAndMend(): T | null {
+    const [older, newer] = readOlderThenNewer();
+    attempt(() => {
+      setFaultsAside([older, newer]);
+      if (isMirrored && older.sequence < newer.sequence)
+        writeCopy(older.name, version, newer.sequence, newer.data);
+    });
+    return newer.data ?? null;
+  }
+
+  /** Copies that an older app set aside, and that this one can read. */
+  function readReturned(): FileCopy<T>[] {
+    return listAsideCopies()
+      .filter(({ file }) => file === name)
+      .map((aside) => readCopy(aside.name, format))
+      .filter(({ sequence }) => sequence > 0)
+      .sort((a, b) => b.sequence - a.sequence);
+  }
+
+  function deleteCopies(copies: FileCopy<T>[]): void {
+    for (const copy of copies) deleteFile(copy.name);
+  }
+
+  const file: JsonFile<T> = {
     read() {
-      const [older, newer] = readOlderThenNewer();
-      attempt(() => {
-        setFaultsAside([older, newer]);
-        if (isMirrored && older.sequence < newer.sequence) writeCopy(older.name, newer.sequence, newer.data);
-      });
-      return newer.data ?? null;
+      const [returned, since] = [readReturned()[0]?.data, readAndMend()];
+      if (returned === undefined) return since;
+      const joined = since === null ? returned : join(returned, since);
+      attempt(() => file.save(joined));
+      return joined;
     },
     save(data) {
-      const [older, newer] = prepareChange();
-      writeCopy(older.name, newer.sequence + 1, data);
-
-      // The data is stored by now, and the next read mends a second copy that failed.
-      attempt(() => (isMirrored ? writeCopy(newer.name, newer.sequence + 1, data) : deleteFile(newer.name)));
+      writeCopies(data);
+      attempt(() => deleteCopies(readReturned()));
     },
-    delete() {
-      for (const copy of prepareChange()) deleteFile(copy.name);
-    },
+    delete: () => deleteCopies([...readReturned(), ...prepareChange()]),
   };
+  return file;
 }
 
 /** The keys of the stored files named `<family>.<key>`. */
@@ -75,7 +106,10 @@ export function listFileKeys(family: string): string[] {
   // A browser that blocks storage has no files, and the app still plans.
   attempt(() => names.push(...listFiles()));
   const keys = names
-    .filter((name) => name.startsWith(`${family}.`) && COPY_ENDING.test(name))
-    .map((name) => name.slice(family.length + 1).replace(COPY_ENDING, ''));
+    .filter((name) => COPY_ENDING.test(name))
+    .map((name) => name.replace(COPY_ENDING, ''))
+    .concat(listAsideCopies().map(({ file }) => file))
+    .filter((file) => file.startsWith(`${family}.`))
+    .map((file) => file.slice(family.length + 1));
   return [...new Set(keys)];
 }

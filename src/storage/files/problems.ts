@@ -1,7 +1,8 @@
 const unreported: StorageProblem[] = [];
 let listener: ((problem: StorageProblem) => void) | null = null;
 
-export type StorageTopic = 'settings' | 'favourites' | 'filmMarks' | 'archive' | 'calendar' | 'cache';
+export type StorageTopic =
+  'settings' | 'favourites' | 'filmMarks' | 'pins' | 'archive' | 'calendar' | 'cache';
 export type StorageProblem = { topic: StorageTopic; cause: 'restored' | 'damaged' | 'newer' };
 
 // Files are first read during a render, which must not set state: so deliver afterwards.

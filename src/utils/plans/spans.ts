@@ -16,3 +16,7 @@ export function toPlanSpan({ showings }: Plan): Span {
 export function formatSpan({ start, end }: Span, dash = '–'): string {
   return `${formatMinutes(start)}${dash}${formatMinutes(end)}`;
 }
+
+export function sortByStart(showings: readonly Showing[]): Showing[] {
+  return showings.slice().sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
+}

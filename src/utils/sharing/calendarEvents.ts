@@ -24,7 +24,7 @@ export function createFilmEvents({ cinema, showings }: Plan, wording: Wording): 
     id: showing.id,
     title: wording.title(showing),
     location: wording.cinema(cinema),
-    notes: `${wording.hall(showing)}\n${wording.t('plan.notATicket')}`,
+    notes: `${wording.hall(showing)}\n${wording.t('plan.notATicket', { chain: wording.chain(cinema.chain) })}`,
     start: parseSeoulTime(showing.start).toJSDate(),
     end: parseSeoulTime(showing.end).toJSDate(),
   }));

@@ -7,8 +7,7 @@ import { joinFacts, type Wording } from '../wording';
 export function createPlanText(plan: Plan, wording: Wording): string {
   const header = joinFacts(wording.date(plan.date, 'full'), wording.cinema(plan.cinema));
   const lines = plan.showings.map(
-    (showing) =>
-      `${formatSpan(toSpan(showing))} ${wording.title(showing)} (${wording.format(showing.format)})`,
+    (showing) => `${formatSpan(toSpan(showing))} ${wording.title(showing)} (${wording.format(showing)})`,
   );
   return [header, ...lines].map((line) => line.replace(/[\s\u0085]+/g, ' ')).join('\n');
 }

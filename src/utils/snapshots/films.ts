@@ -1,20 +1,24 @@
 import type { Showing } from '@cinema/showtimes';
 
-import type { Film } from '@/lib/models';
+import type { Film, Version } from '@/lib/models';
 
-export type FilmOfDay = Film & { formats: string[]; showingCount: number };
+import { sortByStart } from '../plans/spans';
+import { hasVersion } from '../tuning/filmChoices';
 
-/** Most showings first. */
+export type FilmOfDay = Film & { versions: Version[]; showings: Showing[] };
+
+/** Most showings first, each film's by their start. */
 export function listFilms(showings: readonly Showing[]): FilmOfDay[] {
   const films = new Map<string, FilmOfDay>();
-  for (const { filmId, filmTitle, filmTitleEn, format } of showings) {
-    const film = films.get(filmId) ?? { filmId, filmTitle, filmTitleEn, formats: [], showingCount: 0 };
-    if (!film.formats.includes(format)) film.formats.push(format);
-    film.showingCount++;
+  for (const showing of sortByStart(showings)) {
+    const { filmId, filmTitle, filmTitleEn, format, formatEn } = showing;
+    const film = films.get(filmId) ?? { filmId, filmTitle, filmTitleEn, versions: [], showings: [] };
+    if (!hasVersion(film.versions, showing)) film.versions.push({ format, formatEn });
+    film.showings.push(showing);
     films.set(filmId, film);
   }
   return [...films.values()].sort(
-    (a, b) => b.showingCount - a.showingCount || (a.filmTitle < b.filmTitle ? -1 : 1),
+    (a, b) => b.showings.length - a.showings.length || (a.filmTitle < b.filmTitle ? -1 : 1),
   );
 }
 

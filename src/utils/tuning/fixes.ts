@@ -1,29 +1,35 @@
-import { applyChange, type Change, type Ladder } from './changes';
-import type { Tuning } from './query';
+import type { Tuning } from '@/lib/models';
+
+import { givesPlans } from './query';
+import { listLimits, type RuleLimit } from './rules';
+import type { Change } from './rules/rule';
+import type { SearchDay } from './searchDay';
 
 const MAX_FIXES = 3;
 
+type Step = Change & { limit: RuleLimit };
+type Check = (steps: Step[]) => boolean;
+
 /** What one tap changes, and the tuning that it leads to. */
-export type Fix = { changes: Change[]; tuning: Tuning };
+export type Fix = { steps: Step[]; tuning: Tuning };
 
-type Check = (changes: Change[]) => boolean;
-
-function findSingleChanges(ladders: Ladder[], works: Check): Change[] {
-  const found: Change[] = [];
+function findSingleSteps(ladders: Step[][], works: Check): Step[] {
+  const found: Step[] = [];
   for (const ladder of ladders) {
-    const step = ladder.find((change) => works([change]));
+    // Most ladders are not the cause, and their last step shows that in one search.
+    const step = works(ladder.slice(-1)) && ladder.find((gentler) => works([gentler]));
     if (step && found.push(step) === MAX_FIXES) break;
   }
   return found;
 }
 
-/** Loosens everything, then takes back as much of each change as still gives plans, the last ladder first. */
-function findCombinedChanges(ladders: Ladder[], works: Check): Change[] {
+/** Loosens everything, then takes back as much of each step as still gives plans, the last ladder first. */
+function findCombinedSteps(ladders: Step[][], works: Check): Step[] {
   const chosen = ladders.map((ladder) => ladder.slice(-1));
   if (!works(chosen.flat())) return [];
   for (let index = ladders.length - 1; index >= 0; index--) {
-    for (const step of [[], ...ladders[index]!.map((change) => [change])]) {
-      chosen[index] = step;
+    for (const steps of [[], ...ladders[index]!.map((step) => [step])]) {
+      chosen[index] = steps;
       if (works(chosen.flat())) break;
     }
   }
@@ -31,12 +37,22 @@ function findCombinedChanges(ladders: Ladder[], works: Check): Change[] {
 }
 
 /** Up to three single changes, or else one combination, each checked to give plans. */
-export function findFixes(tuning: Tuning, ladders: Ladder[], givesPlans: (tuning: Tuning) => boolean): Fix[] {
-  const toFix = (changes: Change[]): Fix => ({ changes, tuning: changes.reduce(applyChange, tuning) });
-  const works: Check = (changes) => givesPlans(toFix(changes).tuning);
+export function findFixes(tuning: Tuning, day: SearchDay): Fix[] {
+  const toFix = (steps: Step[]): Fix => ({
+    steps,
+    tuning: steps.reduce((changed, { apply }) => Object.assign(changed, apply(changed)), { ...tuning }),
+  });
+  const works: Check = (steps) => givesPlans(toFix(steps).tuning, day);
 
-  const singles = findSingleChanges(ladders, works);
-  if (singles.length > 0) return singles.map((change) => toFix([change]));
-  const combined = findCombinedChanges(ladders, works);
+  // Where only the count hides the plans, the must-sees do all fit.
+  const doMustSeesFit = tuning.countFilter !== 'all' && givesPlans({ ...tuning, countFilter: 'all' }, day);
+  const ladders = listLimits(tuning, day)
+    .filter(({ rule }) => rule !== 'onlyMustSees' || tuning.onlyMustSees || !doMustSeesFit)
+    .filter(({ ladder }) => ladder.length > 0)
+    .map((limit) => limit.ladder.map((change) => ({ ...change, limit })));
+
+  const singles = findSingleSteps(ladders, works);
+  if (singles.length > 0) return singles.map((step) => toFix([step]));
+  const combined = findCombinedSteps(ladders, works);
   return combined.length > 0 ? [toFix(combined)] : [];
 }

@@ -40,7 +40,7 @@ export function FilmLine({ stop, wording, textScale, isStacked }: FilmLineProps)
           tone="secondary"
           className={isStacked ? 'w-full' : 'absolute bottom-0 left-3'}
         >
-          {wording.gap(gapAfter)}
+          {wording.gap(gapAfter, stop.mealsAfter)}
         </AppText>
       )}
     </View>

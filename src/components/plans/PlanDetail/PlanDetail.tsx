@@ -17,7 +17,7 @@ import { ScheduleStop } from './ScheduleStop';
 type PlanDetailProps = { plan: Plan; stamp: string | null; isPane?: boolean; onDelete?: () => void };
 
 export function PlanDetail({ plan, stamp, isPane, onDelete }: PlanDetailProps): ReactElement {
-  const { t } = useWording();
+  const { t, chain } = useWording();
 
   return (
     <ScrollView
@@ -34,7 +34,7 @@ export function PlanDetail({ plan, stamp, isPane, onDelete }: PlanDetailProps): 
       <View className="pt-1">
         <AppText variant="note" tone="secondary" className="text-center">
           {isSampleCinema(plan.cinema) ? `${t('common.sampleNotice')}\n` : ''}
-          {t('plan.notATicket')}
+          {t('plan.notATicket', { chain: chain(plan.cinema.chain) })}
         </AppText>
         <ChainSiteLink chain={plan.cinema.chain} />
       </View>

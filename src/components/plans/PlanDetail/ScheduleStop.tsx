@@ -15,7 +15,7 @@ const TIME_WIDTH = 52;
 type ScheduleStopProps = { stop: Stop };
 
 export function ScheduleStop({
-  stop: { showing, start, end, color, gapAfter },
+  stop: { showing, start, end, color, gapAfter, mealsAfter },
 }: ScheduleStopProps): ReactElement {
   const wording = useWording();
   const timeColumn = { width: TIME_WIDTH * useTextScale() };
@@ -53,7 +53,7 @@ export function ScheduleStop({
             ))}
           </View>
           <AppText variant="note" tone="secondary" className="flex-1 py-1">
-            {wording.gap(gapAfter)}
+            {wording.gap(gapAfter, mealsAfter)}
           </AppText>
         </View>
       )}

@@ -35,7 +35,7 @@ export function Poster({ plan, width, ref, onLayout }: PosterProps): ReactElemen
       {renderText(styles.note, wording.cinema(plan.cinema))}
       {renderText(styles.note, wording.summary(plan))}
       <View style={styles.card}>
-        {listStops(plan).map(({ showing, start, end, color, gapAfter }) => (
+        {listStops(plan).map(({ showing, start, end, color, gapAfter, mealsAfter }) => (
           <Fragment key={showing.id}>
             <View style={styles.row}>
               <View style={styles.times}>
@@ -48,12 +48,12 @@ export function Poster({ plan, width, ref, onLayout }: PosterProps): ReactElemen
                 {renderText(styles.note, wording.hall(showing))}
               </View>
             </View>
-            {gapAfter !== null && renderText(styles.gap, wording.gap(gapAfter))}
+            {gapAfter !== null && renderText(styles.gap, wording.gap(gapAfter, mealsAfter))}
           </Fragment>
         ))}
       </View>
       {isSampleCinema(plan.cinema) && renderText(styles.footer, t('common.sampleNotice'))}
-      {renderText(styles.footer, t('plan.notATicket'))}
+      {renderText(styles.footer, t('plan.notATicket', { chain: wording.chain(plan.cinema.chain) }))}
     </View>
   );
 }

@@ -3,8 +3,8 @@ import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { plannerStateAtom } from '@/atoms/planning/plannerState';
-import { filmMarksAtom, resultViewAtom } from '@/atoms/planning/tuning';
+import { markCountAtom } from '@/atoms/planning/limits';
+import { tuningAtom } from '@/atoms/planning/tuning';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 
@@ -12,36 +12,37 @@ import { Chip } from '../../buttons/Chip';
 import { BreakStepper } from '../../forms/BreakStepper';
 import { Segments } from '../../forms/Segments';
 import { Glyph } from '../../text/Glyph';
+import { RuleLine } from './RuleLine';
 import { SortMenu } from './SortMenu';
 
 const LINE = 'flex-row flex-wrap gap-x-1.5';
 
-type ToolbarProps = { onOpenFilms: () => void };
+type ToolbarProps = { onOpenFilms: () => void; onOpenDetails: () => void };
 
-export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
+export function Toolbar({ onOpenFilms, onOpenDetails }: ToolbarProps): ReactElement {
   const { t } = useWording();
   const { isWide, isNarrow } = useWindowShape();
-  const [view, setView] = useAtom(resultViewAtom);
-  const [{ excludeSoldOut }, updateState] = useAtom(plannerStateAtom);
-  const markCount = useAtomValue(filmMarksAtom).length;
+  const [tuning, retune] = useAtom(tuningAtom);
+  const markCount = useAtomValue(markCountAtom);
 
+  const { excludeSoldOut } = tuning;
   const countLabels = { all: t('common.all'), 2: '2', 3: '3', '4plus': '4+' };
   const sort = (
     <SortMenu
-      sort={view.sort}
-      className={isNarrow ? 'shrink grow' : ''}
-      onChange={(sort) => setView({ ...view, sort })}
+      sort={tuning.sort}
+      className={isNarrow ? 'max-w-full grow' : ''}
+      onChange={(sort) => retune({ sort })}
     />
   );
   const count = (
     <Segments
       label={t('results.filmCount')}
       options={COUNT_FILTERS}
-      value={view.countFilter}
+      value={tuning.countFilter}
       getLabel={(option) => countLabels[option]}
       isGrid={isWide}
-      className="shrink grow"
-      onChange={(countFilter) => setView({ ...view, countFilter })}
+      className="max-w-full grow"
+      onChange={(countFilter) => retune({ countFilter })}
     />
   );
   const soldOut = (
@@ -49,8 +50,8 @@ export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
       role="switch"
       label={t('results.hideSoldOut')}
       isOn={excludeSoldOut}
-      className="shrink grow"
-      onPress={() => updateState({ excludeSoldOut: !excludeSoldOut })}
+      className="max-w-full grow"
+      onPress={() => retune({ excludeSoldOut: !excludeSoldOut })}
     />
   );
   const films = (
@@ -74,9 +75,10 @@ export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
       <View>
         {sort}
         {count}
-        <BreakStepper />
+        <BreakStepper isLabelled />
         {soldOut}
         {films}
+        <RuleLine onOpenDetails={onOpenDetails} />
       </View>
     );
   }
@@ -88,10 +90,11 @@ export function Toolbar({ onOpenFilms }: ToolbarProps): ReactElement {
       </View>
       {isNarrow && count}
       <View className={LINE}>
-        <BreakStepper />
+        <BreakStepper isLabelled />
         {soldOut}
         {!isNarrow && films}
       </View>
+      <RuleLine onOpenDetails={onOpenDetails} />
     </View>
   );
 }

@@ -2,11 +2,9 @@ import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
 
-import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { dayLoadAtom, snapshotAtom } from '@/atoms/snapshots/currentDay';
 import { useStaleNotice } from '@/hooks/useStaleNotice';
 import { useWording } from '@/hooks/useWording';
-import { isDayPassOn } from '@/utils/tuning/query';
 
 import { Notice } from '../feedback/Notice';
 import { FailureActions } from './FailureActions';
@@ -16,15 +14,12 @@ type SnapshotNoticesProps = { cinema: Cinema };
 export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement | null {
   const wording = useWording();
   const snapshot = useAtomValue(snapshotAtom);
-  const failure = useAtomValue(dayLoadAtom)?.failure;
+  const { failure } = useAtomValue(dayLoadAtom);
   const staleNotice = useStaleNotice();
-  const state = useAtomValue(plannerStateAtom);
   if (!snapshot) return null;
 
   const { t } = wording;
   const chain = wording.chain(cinema.chain);
-  const hasUnknownPass = (): boolean =>
-    snapshot.showings.some(({ dayPassEligible }) => dayPassEligible === null);
 
   return (
     <>
@@ -35,9 +30,6 @@ export function SnapshotNotices({ cinema }: SnapshotNoticesProps): ReactElement 
       )}
       {staleNotice && <Notice message={staleNotice} />}
       {snapshot.status === 'partial' && <Notice message={t('snapshot.partial', { chain })} />}
-      {isDayPassOn(state) && (
-        <Notice message={t(hasUnknownPass() ? 'results.passUnknown' : 'results.passOnly', { chain })} />
-      )}
     </>
   );
 }

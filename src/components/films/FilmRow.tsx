@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { FilmDraft } from '@/hooks/useFilmDraft';
+import { useTextScale } from '@/hooks/useTextScale';
+import { useWindowShape } from '@/hooks/useWindowShape';
+import { useWording } from '@/hooks/useWording';
+import type { FilmOfDay } from '@/utils/snapshots/films';
+import { findForFilm } from '@/utils/tuning/filmChoices';
+import type { SearchDay } from '@/utils/tuning/searchDay';
+
+import { Tappable } from '../buttons/Tappable';
+import { Segments } from '../forms/Segments';
+import { Glyph } from '../text/Glyph';
+import { FilmShowings } from './FilmShowings';
+import { FilmSummary } from './FilmSummary';
+
+const MODES = ['neutral', 'must', 'exclude'] as const;
+
+// With less room than this for the title, the selector goes under it.
+const SUMMARY_WIDTH = 272;
+
+type FilmRowProps = {
+  film: FilmOfDay;
+  day: SearchDay;
+  draft: FilmDraft;
+  isUnfolded: boolean;
+  onFold: () => void;
+};
+
+export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps): ReactElement {
+  const { t, title } = useWording();
+  const { isWide } = useWindowShape();
+  const textScale = useTextScale();
+
+  const canUnfold = film.showings.length > 0 || findForFilm(draft.tuning.versions, film) !== undefined;
+  const summary = <FilmSummary film={film} choices={draft.tuning} isDayWhole={day.isWhole} />;
+  const head = {
+    className: 'max-w-full grow-[9] flex-row items-center gap-2 pt-1',
+    style: { flexBasis: SUMMARY_WIDTH * textScale },
+  };
+
+  return (
+    <View testID="film-row">
+      <View className="flex-row flex-wrap items-center gap-x-3 px-4 py-1">
+        {canUnfold ? (
+          <Tappable aria-expanded={isUnfolded} {...head} onPress={onFold}>
+            {summary}
+            <Glyph name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
+          </Tappable>
+        ) : (
+          <View {...head}>{summary}</View>
+        )}
+        <Segments
+          label={title(film)}
+          options={MODES}
+          value={findForFilm(draft.tuning.marks, film)?.mode ?? 'neutral'}
+          getLabel={(option) => t(`films.modes.${option}`)}
+          className="max-w-full grow"
+          isSnug={isWide}
+          onChange={(mode) => draft.setMark(film, mode)}
+        />
+      </View>
+      {canUnfold && isUnfolded && <FilmShowings film={film} day={day} draft={draft} />}
+    </View>
+  );
+}

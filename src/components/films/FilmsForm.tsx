@@ -1,0 +1,35 @@
+import type { Chain } from '@cinema/showtimes';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFilmDraft } from '@/hooks/useFilmDraft';
+import { usePlanCount } from '@/hooks/usePlanCount';
+import { useWording } from '@/hooks/useWording';
+import type { SearchDay } from '@/utils/tuning/searchDay';
+import { joinFacts } from '@/utils/wording';
+
+import { PillButton } from '../buttons/PillButton';
+import { FilmList } from './FilmList';
+
+type FilmsFormProps = { chain: Chain; day: SearchDay; onApplied: () => void };
+
+export function FilmsForm({ chain, day, onApplied }: FilmsFormProps): ReactElement {
+  const { t } = useWording();
+  const draft = useFilmDraft(chain);
+  const planCount = usePlanCount(draft.tuning);
+
+  return (
+    <>
+      <FilmList day={day} draft={draft} />
+      <View className="flex-row flex-wrap gap-2 border-t-[0.5px] border-divider px-4 py-3">
+        <PillButton label={t('films.clearAll')} className="grow" onPress={draft.clear} />
+        <PillButton
+          isPrimary
+          label={joinFacts(t('films.apply'), planCount)}
+          className="grow-[3]"
+          onPress={() => draft.apply() && onApplied()}
+        />
+      </View>
+    </>
+  );
+}

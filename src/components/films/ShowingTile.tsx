@@ -1,0 +1,65 @@
+import { formatMinutes, type Showing } from '@cinema/showtimes';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useWindowShape } from '@/hooks/useWindowShape';
+import { useWording } from '@/hooks/useWording';
+import { toSpan } from '@/utils/plans/spans';
+import { joinFacts } from '@/utils/wording';
+
+import { Tappable } from '../buttons/Tappable';
+import { SeatsLabel } from '../plans/SeatsLabel';
+import { AppText } from '../text/AppText';
+
+const LOOKS = {
+  pinned: { frame: 'border-solid border-accent bg-tint', tone: 'accent' },
+  open: { frame: 'border-solid border-divider bg-page', tone: 'label' },
+  faint: { frame: 'border-dashed border-divider bg-card', tone: 'secondary' },
+} as const;
+
+type ShowingTileProps = {
+  showing: Showing;
+  isPinned: boolean;
+  givesPlans: boolean;
+  onToggle: (showing: Showing) => void;
+};
+
+export function ShowingTile({ showing, isPinned, givesPlans, onToggle }: ShowingTileProps): ReactElement {
+  const wording = useWording();
+  const { hasLargeText, isWide } = useWindowShape();
+
+  const { t } = wording;
+  const { frame, tone } = LOOKS[isPinned ? 'pinned' : givesPlans ? 'open' : 'faint'];
+  const name = joinFacts(
+    t('films.pin', { showing: wording.showing(showing) }),
+    wording.hall(showing),
+    wording.seats(showing),
+    !givesPlans && t('films.givesNoPlan'),
+  );
+
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={isPinned}
+      aria-label={name}
+      className={`p-0.5 ${isWide ? 'w-1/4' : hasLargeText ? 'w-1/2' : 'w-1/3'}`}
+      onPress={() => onToggle(showing)}
+    >
+      <View className={`grow items-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
+        <AppText variant={givesPlans || isPinned ? 'value' : 'control'} tone={tone}>
+          {formatMinutes(toSpan(showing).start)}
+        </AppText>
+        <AppText variant="caption" tone="secondary" className="max-w-full grow text-center">
+          {wording.hall(showing)}
+        </AppText>
+        {isPinned ? (
+          <AppText variant="caption" tone="accent" className="font-semibold">
+            {t('plan.pinned')}
+          </AppText>
+        ) : (
+          <SeatsLabel showing={showing} wording={wording} />
+        )}
+      </View>
+    </Tappable>
+  );
+}
