@@ -18,5 +18,5 @@ export const chosenPlanAtom = atom(
     );
     return showings.length === choice.plan.showings.length ? { ...choice.plan, showings } : null;
   },
-  (get, set, plan: Plan) => set(choiceAtom, { plan, tuning: get(tuningAtom) }),
+  (get, set, plan: Plan | null) => set(choiceAtom, plan && { plan, tuning: get(tuningAtom) }),
 );

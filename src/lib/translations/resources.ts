@@ -1,4 +1,6 @@
 import * as archive from './archive';
+import * as changing from './changing';
+import * as checking from './checking';
 import * as cinemas from './cinemas';
 import * as common from './common';
 import * as dates from './dates';
@@ -16,6 +18,8 @@ import * as storage from './storage';
 
 export const en = {
   ...archive.en,
+  ...changing.en,
+  ...checking.en,
   ...cinemas.en,
   ...common.en,
   ...dates.en,
@@ -34,6 +38,8 @@ export const en = {
 
 export const ko: typeof en = {
   ...archive.ko,
+  ...changing.ko,
+  ...checking.ko,
   ...cinemas.ko,
   ...common.ko,
   ...dates.ko,
