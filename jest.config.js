@@ -10,6 +10,31 @@ const UNTRANSPILED = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${UNTRANSPILED.join('|')})`];
 
+const createDeviceProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{app,src}/**/*.test.{ts,tsx}'],
+
+  // As the preset has it, but with the React Compiler, which the app is built with.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '\\.css$': '<rootDir>/testing/emptyModule.js',
+
+    // Metro takes this source too. In the compiled copy, Babel cannot tell which callbacks are worklets.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
+  },
+  setupFilesAfterEnv: ['<rootDir>/testing/setUpDevice.js'],
+  transformIgnorePatterns,
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -19,22 +44,13 @@ module.exports = {
       transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
       transformIgnorePatterns,
     },
-    ...['ios', 'android'].map((platform) => ({
-      displayName: platform,
-      preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/{app,src}/**/*.test.{ts,tsx}'],
-
-      // As the preset has it, but with the React Compiler, which the app is built with.
-      transform: {
-        '\\.[jt]sx?$': [
-          'babel-jest',
-          { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-        ],
-      },
-      resolver: 'react-native-worklets/jest/resolver.js',
-      moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '\\.css$': '<rootDir>/testing/emptyModule.js' },
-      setupFilesAfterEnv: ['<rootDir>/testing/setUpDevice.js'],
-      transformIgnorePatterns,
-    })),
+    createDeviceProject('ios'),
+    createDeviceProject('android'),
+    {
+      ...createDeviceProject('ios'),
+      displayName: 'layout',
+      testMatch: ['<rootDir>/testing/layout/*.test.{ts,tsx}'],
+      testEnvironment: '<rootDir>/testing/layout/environment.mjs',
+    },
   ],
 };

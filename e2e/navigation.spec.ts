@@ -74,3 +74,14 @@ test('reloading on the films sheet comes back to the results', async ({ app, pag
   await page.reload();
   await expect(app.card('F0')).toBeVisible();
 });
+
+test('on a phone that lies on its side, the bars leave a screen two thirds of the height', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.open();
+  const content = await app.button('Add a cinema to start').locator('../..').boundingBox();
+  const ad = await page.getByText('Ad', { exact: true }).locator('..').boundingBox();
+  expect(ad.y - content.y).toBeGreaterThanOrEqual(260);
+});

@@ -15,12 +15,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The stack navigator reads the deprecated InteractionManager as it loads, which warns.
-jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
-  __esModule: true,
-  default: (key, message) => key === 'interaction-manager-deprecated' || console.warn(message),
-}));
-
 // Nothing is laid out here, and FlashList draws only the rows that it measures to be in view.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const measureAs = (height) => () => ({ x: 0, y: 0, width: 390, height });

@@ -5,6 +5,12 @@ process.env.EXPO_PUBLIC_API_URL = 'https://backend.invalid';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+// The stack navigator reads the deprecated InteractionManager as it loads, which warns.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: (key, message) => key === 'interaction-manager-deprecated' || console.warn(message),
+}));
+
 // Each test starts on an empty disk: expo-file-system's own in-memory one.
 afterEach(() => {
   jest.restoreAllMocks();

@@ -32,5 +32,5 @@ export function useSheetFocus({ title, firstFocus, getOpener }: SheetParts): voi
     return stopListening;
   }, [navigation, firstFocus, title]);
 
-  useEffect(() => () => moveScreenReader(opener), [opener]);
+  useEffect(() => () => moveScreenReader(opener?.isConnected ? opener : null), [opener]);
 }

@@ -11,7 +11,7 @@ const ROW = 'min-h-row flex-row flex-wrap content-center items-center justify-en
 
 const LABEL_WIDTH = 96;
 
-type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked'> & {
+type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked' | 'aria-expanded'> & {
   label: string;
   note?: string;
   tone?: 'label' | 'accent';

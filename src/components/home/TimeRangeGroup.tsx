@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
+import type { TimeRange } from '@/lib/models';
 import { TIME_PRESET_NAMES, TIME_PRESETS } from '@/lib/timePresets';
 import { formatSpan } from '@/utils/plans/spans';
 import { findPreset, moveRangeEnd } from '@/utils/tuning/timeRange';
@@ -18,6 +20,8 @@ import { AppText } from '../text/AppText';
 const CHOICES = [...TIME_PRESET_NAMES, 'custom'] as const;
 const FIELD_LABELS = { timeFrom: 'home.from', timeTo: 'home.to' } as const;
 
+type Turn = { end: keyof TimeRange; before: TimeRange; after: TimeRange };
+
 export function TimeRangeGroup(): ReactElement {
   const { t } = useWording();
   const [state, updateState] = useAtom(plannerStateAtom);
@@ -26,14 +30,21 @@ export function TimeRangeGroup(): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const chosen = (!isEditing && findPreset(state)) || 'custom';
 
+  // A wheel passes other values on its way. Each is applied to the range as it was before the wheel turned.
+  const [turn, setTurn] = useState<Turn>();
+
   function handleChoose(choice: (typeof CHOICES)[number]): void {
     setIsEditing(choice === 'custom');
     if (choice !== 'custom') updateState(TIME_PRESETS[choice]);
   }
 
-  function handleMove(end: keyof typeof FIELD_LABELS, minutes: number): void {
+  function handleMove(end: keyof TimeRange, minutes: number): void {
     setIsEditing(true);
-    updateState(moveRangeEnd(state, end, minutes));
+    const range = { timeFrom: state.timeFrom, timeTo: state.timeTo };
+    const before = turn?.end === end && isEqual(turn.after, range) ? turn.before : range;
+    const after = moveRangeEnd(before, end, minutes);
+    setTurn({ end, before, after });
+    updateState(after);
   }
 
   return (
@@ -44,21 +55,24 @@ export function TimeRangeGroup(): ReactElement {
             {formatSpan({ start: state.timeFrom, end: state.timeTo }, ' – ')}
           </AppText>
         </Row>
-        <View
-          role="radiogroup"
-          aria-label={t('home.startingBetween')}
-          className="-mt-1 flex-row flex-wrap gap-x-2 px-4 pb-2.5"
-        >
-          {CHOICES.map((choice) => (
-            <Chip
-              key={choice}
-              role="radio"
-              label={t(`home.presets.${choice}`)}
-              isOn={choice === chosen}
-              className="grow basis-[30%]"
-              onPress={() => handleChoose(choice)}
-            />
-          ))}
+        {/* Padded from outside, since Yoga takes the chips' percent from the box around their row. */}
+        <View className="-mt-1 px-4 pb-2.5">
+          <View
+            role="radiogroup"
+            aria-label={t('home.startingBetween')}
+            className="flex-row flex-wrap gap-x-2"
+          >
+            {CHOICES.map((choice) => (
+              <Chip
+                key={choice}
+                role="radio"
+                label={t(`home.presets.${choice}`)}
+                isOn={choice === chosen}
+                className="min-w-[30%] grow"
+                onPress={() => handleChoose(choice)}
+              />
+            ))}
+          </View>
         </View>
       </View>
       {chosen === 'custom' &&

@@ -40,6 +40,26 @@ test.each([
   expect(screen.getByText(range)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Latest start', ['11:00', '10:00', '11:00', '22:00'], '12:00 – 22:00'],
+  ['Earliest start', ['19:00', '02:00', '09:00'], '09:00 – 18:00'],
+])('an afternoon keeps its other end when the wheel of %s passes %s', (field, times, range) => {
+  openField(field, 'Afternoon');
+  for (const time of times) {
+    if (!queryPicker()) fireEvent.press(screen.getByText(field));
+    pick(time);
+  }
+  expect(screen.getByText(range)).toBeOnTheScreen();
+});
+
+test('a preset between two turns of a wheel is where the second starts from', () => {
+  openField('Latest start', 'Afternoon');
+  pick('10:00');
+  for (const label of ['Evening', 'Custom', 'Latest start']) fireEvent.press(screen.getByText(label));
+  pick('22:00');
+  expect(screen.getByText('18:00 – 22:00')).toBeOnTheScreen();
+});
+
 test('the picker opens on the current time, 29:59 as 05:59, whatever the device’s zone', () => {
   openField('Latest start');
   const { value, timeZoneName } = queryPicker().props;
