@@ -1,4 +1,5 @@
 // An estimate of how the system's fonts set a text, a little on the wide side.
+import memoize from 'lodash.memoize';
 import { StyleSheet } from 'react-native';
 
 const EM_WIDTHS = [
@@ -15,6 +16,7 @@ const LEAST_EMS = 4;
 const BOLD_WIDENING = 1.05;
 const NATURAL_LINE_HEIGHT = 1.2;
 
+const measureLetter = memoize((letter) => EM_WIDTHS.find(([kind]) => kind.test(letter))[1]);
 const readText = (node) => (typeof node === 'string' ? node : node.children.map(readText).join(''));
 
 export function createText(element, fontScale) {
@@ -30,7 +32,7 @@ export function createText(element, fontScale) {
   const mayBreakWords = /[가-힣]/.test(content) || numberOfLines === 1;
 
   const measure = (run) =>
-    [...run.trimEnd()].reduce((sum, letter) => sum + EM_WIDTHS.find(([kind]) => kind.test(letter))[1], 0) *
+    [...run.trimEnd()].reduce((sum, letter) => sum + measureLetter(letter), 0) *
     em *
     (isBold ? BOLD_WIDENING : 1);
 

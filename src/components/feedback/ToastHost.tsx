@@ -49,8 +49,8 @@ export function ToastHost(): ReactElement {
           pointerEvents={toast.onUndo ? 'auto' : 'none'}
           style={{ maxWidth: '100%' }}
         >
-          <View className="min-h-11 flex-row items-center gap-4 rounded-[22px] bg-label px-4">
-            <LiveText variant="control" tone="inverse" className="shrink py-2">
+          <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-4 rounded-[22px] bg-label px-4">
+            <LiveText variant="control" tone="inverse" className="max-w-full py-2">
               {t(toast.key, { replace: toast.values })}
             </LiveText>
             {toast.onUndo && (

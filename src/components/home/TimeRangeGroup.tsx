@@ -60,7 +60,7 @@ export function TimeRangeGroup(): ReactElement {
           <View
             role="radiogroup"
             aria-label={t('home.startingBetween')}
-            className="flex-row flex-wrap gap-x-2"
+            className="flex-row flex-wrap gap-x-1.5"
           >
             {CHOICES.map((choice) => (
               <Chip
