@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { filmMarksFile, filmVersionsFile } from '@/storage/tuningFiles';
 
-import { openApp, plan, press } from '../../testing/deviceApp';
+import { findCard, openApp, plan, press } from '../../testing/deviceApp';
 import { chooseVersion, mark } from '../../testing/plannerStore';
 import { showing } from '../../testing/timetables';
 
@@ -57,6 +57,17 @@ test('an unfolded film offers its versions and showings, and says which give no 
   await screen.findByText('Apply · 1 plan');
   await press('Clear all');
   expect(screen.getByText('Apply · 4 plans')).toBeOnTheScreen();
+});
+
+test('a card shows and says its meal and its pin', async () => {
+  await openResults();
+  await press('Details');
+  await press('Lunch', 'switch');
+  await press('Films of the day');
+  await press(/5 showings/);
+  await press(/^Pin 15:00 Y/, 'checkbox');
+  await press(/^Apply/);
+  expect(await findCard('Lunch 3 h; 15:00 Y, Pinned')).toHaveTextContent(/Lunch 3 h.*Y Pinned/);
 });
 
 test('a withdrawn pin is reported', async () => {

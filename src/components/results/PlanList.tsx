@@ -58,6 +58,7 @@ export function PlanList({
             combination={item}
             makePlan={results.makePlan}
             axis={results.axis}
+            pins={results.tuning.pins}
             isChosen={joinShowingIds(item.showingIds) === chosenKey}
             onOpen={onOpen}
           />

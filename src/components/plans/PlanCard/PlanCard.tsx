@@ -1,4 +1,5 @@
 import type { Combination } from '@cinema/planner';
+import type { Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -21,11 +22,19 @@ type PlanCardProps = {
   combination: Combination;
   makePlan: PlanMaker;
   axis: Span;
+  pins: readonly Showing[];
   isChosen: boolean;
   onOpen: (plan: Plan) => void;
 };
 
-export function PlanCard({ combination, makePlan, axis, isChosen, onOpen }: PlanCardProps): ReactElement {
+export function PlanCard({
+  combination,
+  makePlan,
+  axis,
+  pins,
+  isChosen,
+  onOpen,
+}: PlanCardProps): ReactElement {
   const wording = useWording();
   const textScale = useTextScale();
   const { hasLargeText } = useWindowShape();
@@ -36,7 +45,7 @@ export function PlanCard({ combination, makePlan, axis, isChosen, onOpen }: Plan
   return (
     <View testID="plan-card" className="pb-2.5">
       <Tappable
-        aria-label={createPlanSentence(plan, wording)}
+        aria-label={createPlanSentence(plan, wording, pins)}
         className={`gap-1.5 rounded-group border-2 bg-card px-3 pb-2.5 pt-2.5 ${isChosen ? 'border-accent' : 'border-card'}`}
         onPress={() => onOpen(plan)}
       >
@@ -55,6 +64,7 @@ export function PlanCard({ combination, makePlan, axis, isChosen, onOpen }: Plan
             stop={stop}
             wording={wording}
             textScale={textScale}
+            isPinned={pins.some(({ id }) => id === stop.showing.id)}
             isStacked={hasLargeText}
           />
         ))}
