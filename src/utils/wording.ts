@@ -30,6 +30,7 @@ export type Wording = {
 
   /** Start and title. */
   showing: (showing: Showing) => string;
+  screen: (showing: Showing) => string;
 
   /** Format and screen. */
   hall: (showing: Showing) => string;
@@ -86,11 +87,11 @@ export function createWording(t: TFunction, language: Language): Wording {
       pickName(format, formatEn).replace(/자막|더빙/g, (tag) => tags[tag as keyof typeof tags]),
     showing: (showing) =>
       `${formatMinutes(toMinutes(showing.date, showing.start))} ${wording.title(showing)}`,
-    hall(showing) {
-      const number = /^(\d+)관?$/.exec(showing.screen)?.[1];
-      const screen = number ? describeScreen(number) : pickName(showing.screen, showing.screenEn);
-      return joinFacts(wording.format(showing), screen);
+    screen({ screen, screenEn }) {
+      const number = /^(\d+)관?$/.exec(screen)?.[1];
+      return number ? describeScreen(number) : pickName(screen, screenEn);
     },
+    hall: (showing) => joinFacts(wording.format(showing), wording.screen(showing)),
     seats({ soldOut, seatsLeft }) {
       if (soldOut) return t('plan.soldOut');
       return seatsLeft === null ? t('plan.seatsUnknown') : describeSeats(seatsLeft);

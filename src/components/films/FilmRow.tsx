@@ -34,7 +34,9 @@ export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps):
   const textScale = useTextScale();
 
   const canUnfold = film.showings.length > 0 || findForFilm(draft.tuning.versions, film) !== undefined;
-  const summary = <FilmSummary film={film} choices={draft.tuning} isDayWhole={day.isWhole} />;
+  const summary = (
+    <FilmSummary film={film} choices={draft.tuning} isDayWhole={day.isWhole} isUnfolded={isUnfolded} />
+  );
   const head = {
     className: 'max-w-full grow-[9] flex-row items-center gap-2 pt-1',
     style: { flexBasis: SUMMARY_WIDTH * textScale },

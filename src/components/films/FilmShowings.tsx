@@ -1,3 +1,4 @@
+import type { Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +11,7 @@ import type { SearchDay } from '@/utils/tuning/searchDay';
 
 import { Chip } from '../buttons/Chip';
 import { AppText } from '../text/AppText';
+import { Glyph } from '../text/Glyph';
 import { ShowingTile } from './ShowingTile';
 
 type FilmShowingsProps = { film: FilmOfDay; day: SearchDay; draft: FilmDraft };
@@ -25,43 +27,49 @@ export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElem
 
   // One that was chosen at another branch is listed too, so that it can be taken back.
   const versions = [...film.versions, ...chosen.filter((version) => !hasVersion(film.versions, version))];
+  const canChoose = versions.length > 1 || chosen.length > 0;
+
+  function renderTile(showing: Showing, _index: number, siblings: Showing[]): ReactElement {
+    return (
+      <ShowingTile
+        key={showing.id}
+        showing={showing}
+        isPinned={findForFilm(tuning.pins, film)?.id === showing.id}
+        givesPlans={givesPlans({ ...tuning, pins: [...otherPins, showing] }, day)}
+        hasTwin={siblings.some((other) => other !== showing && other.start === showing.start)}
+        onToggle={draft.togglePin}
+      />
+    );
+  }
 
   return (
-    <View className="gap-1 px-4 pb-2">
-      {(versions.length > 1 || chosen.length > 0) && (
-        <View
-          role="group"
-          aria-label={t('films.versions', { film: wording.title(film) })}
-          className="flex-row flex-wrap gap-x-1.5"
-        >
-          {versions.map((version) => (
+    <View
+      role="group"
+      aria-label={t('films.versions', { film: wording.title(film) })}
+      className="gap-1 px-4 pb-2"
+    >
+      {film.showings.length > 0 && (
+        <AppText variant="note" tone="secondary">
+          {`${canChoose ? `${t('films.versionHint')} ` : ''}${t('films.pinHint')}`}
+        </AppText>
+      )}
+      {versions.map((version) => (
+        <View key={version.format}>
+          {canChoose && (
             <Chip
-              key={version.format}
               role="checkbox"
               label={wording.format(version)}
               isOn={hasVersion(chosen, version)}
-              className="max-w-full"
+              leading={hasVersion(chosen, version) && <Glyph name="checkmark" size={16} tone="accent" />}
+              className="max-w-full self-start"
               onPress={() => draft.toggleVersion(film, version)}
             />
-          ))}
+          )}
+          <View className="-mx-0.5 flex-row flex-wrap">
+            {film.showings.filter(({ format }) => format === version.format).map(renderTile)}
+          </View>
         </View>
-      )}
-      {film.showings.length > 0 && (
-        <AppText variant="note" tone="secondary">
-          {t('films.pinHint')}
-        </AppText>
-      )}
-      <View className="-mx-0.5 flex-row flex-wrap">
-        {film.showings.map((showing) => (
-          <ShowingTile
-            key={showing.id}
-            showing={showing}
-            isPinned={findForFilm(tuning.pins, film)?.id === showing.id}
-            givesPlans={givesPlans({ ...tuning, pins: [...otherPins, showing] }, day)}
-            onToggle={draft.togglePin}
-          />
-        ))}
-      </View>
+      ))}
     </View>
   );
 }

@@ -11,10 +11,10 @@ import { joinFacts } from '@/utils/wording';
 
 import { AppText } from '../text/AppText';
 
-type FilmSummaryProps = { film: FilmOfDay; choices: FilmChoices; isDayWhole: boolean };
+type FilmSummaryProps = { film: FilmOfDay; choices: FilmChoices; isDayWhole: boolean; isUnfolded: boolean };
 
-/** A film's title, how it plays, and what was chosen for it. */
-export function FilmSummary({ film, choices, isDayWhole }: FilmSummaryProps): ReactElement {
+/** A film's title, how it plays, and what was chosen for it. Unfolded, it keeps its height, so no tile moves. */
+export function FilmSummary({ film, choices, isDayWhole, isUnfolded }: FilmSummaryProps): ReactElement {
   const { t, title, format } = useWording();
 
   const { showings, versions } = film;
@@ -44,11 +44,11 @@ export function FilmSummary({ film, choices, isDayWhole }: FilmSummaryProps): Re
           {joinFacts(
             t('common.minutes', { minutes: Math.min(...showings.map(({ runtimeMin }) => runtimeMin)) }),
             t('films.showings', { count: showings.length }),
-            chosen.length === 0 && versions.map(format).join(', '),
+            !isUnfolded && chosen.length === 0 && versions.map(format).join(', '),
           )}
         </AppText>
       )}
-      {choice !== '' && (
+      {!isUnfolded && choice !== '' && (
         <AppText variant="note" tone="accent" className="font-semibold">
           {choice}
         </AppText>

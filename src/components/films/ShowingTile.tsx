@@ -21,12 +21,21 @@ type ShowingTileProps = {
   showing: Showing;
   isPinned: boolean;
   givesPlans: boolean;
+
+  /** Another showing of this version starts at the same time, so only the screen tells them apart. */
+  hasTwin: boolean;
   onToggle: (showing: Showing) => void;
 };
 
-export function ShowingTile({ showing, isPinned, givesPlans, onToggle }: ShowingTileProps): ReactElement {
+export function ShowingTile({
+  showing,
+  isPinned,
+  givesPlans,
+  hasTwin,
+  onToggle,
+}: ShowingTileProps): ReactElement {
   const wording = useWording();
-  const { hasLargeText, isWide } = useWindowShape();
+  const { hasLargeText, isNarrow } = useWindowShape();
 
   const { t } = wording;
   const { frame, tone } = LOOKS[isPinned ? 'pinned' : givesPlans ? 'open' : 'faint'];
@@ -42,16 +51,18 @@ export function ShowingTile({ showing, isPinned, givesPlans, onToggle }: Showing
       role="checkbox"
       aria-checked={isPinned}
       aria-label={name}
-      className={`p-0.5 ${isWide ? 'w-1/4' : hasLargeText ? 'w-1/2' : 'w-1/3'}`}
+      className={`p-0.5 ${hasLargeText ? 'w-1/2' : isNarrow ? 'w-1/3' : 'w-1/4'}`}
       onPress={() => onToggle(showing)}
     >
-      <View className={`grow items-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
+      <View className={`grow items-center justify-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
         <AppText variant={givesPlans || isPinned ? 'value' : 'control'} tone={tone}>
           {formatMinutes(toSpan(showing).start)}
         </AppText>
-        <AppText variant="caption" tone="secondary" className="max-w-full grow text-center">
-          {wording.hall(showing)}
-        </AppText>
+        {hasTwin && (
+          <AppText variant="caption" tone="secondary" className="max-w-full text-center">
+            {wording.screen(showing)}
+          </AppText>
+        )}
         {isPinned ? (
           <AppText variant="caption" tone="accent" className="font-semibold">
             {t('plan.pinned')}

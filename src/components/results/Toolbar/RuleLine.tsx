@@ -25,6 +25,9 @@ export function RuleLine({ onOpenDetails }: RuleLineProps): ReactElement {
 
   const { t } = wording;
 
+  // A pin shapes the plans most, so it must not be the chip that scrolls out of view.
+  const pinsFirst = limits.slice().sort((a, b) => Number(b.rule === 'pins') - Number(a.rule === 'pins'));
+
   return (
     <ScrollView
       role="group"
@@ -48,7 +51,7 @@ export function RuleLine({ onOpenDetails }: RuleLineProps): ReactElement {
           onPress={() => retune(apply(tuning))}
         />
       ))}
-      {limits.map(
+      {pinsFirst.map(
         ({ label, clear }) =>
           label &&
           clear && (
