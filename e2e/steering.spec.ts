@@ -107,7 +107,7 @@ for (const { wish, day, range = 'All day', taps, status, first = [] } of [
     first: ['6 films · 2 h 12 min waiting'],
   },
 ]) {
-  test(`${wish}, on ${day}, in ${taps.length} taps and no request`, async ({ app, page }) => {
+  test(`${wish}, on ${day}, with no request (taps: ${taps.length})`, async ({ app, page }) => {
     test.skip(!existsSync(REAL_DAYS), 'The real days are kept outside the project.');
     await app.open(readRealDay(day), DAWN);
     await app.radio(range).click();
