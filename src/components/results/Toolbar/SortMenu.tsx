@@ -7,6 +7,7 @@ import { useWording } from '@/hooks/useWording';
 import { MARGIN } from '@/lib/layout';
 
 import { Chip } from '../../buttons/Chip';
+import { acceptPress } from '../../buttons/presses';
 import { Group } from '../../forms/Group';
 import { Row } from '../../forms/Row';
 import { ColorScope } from '../../layout/ColorScope';
@@ -84,7 +85,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
               role="button"
               aria-label={t('common.close')}
               className="absolute inset-0 bg-[#00000040]"
-              onPress={() => setIsOpen(false)}
+              onPress={(event) => acceptPress(event) && setIsOpen(false)}
             />
           </ColorScope>
         </Modal>
