@@ -1,28 +1,27 @@
 import { type Chain, CHAINS, type Cinema } from '@cinema/showtimes';
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useEffect, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { ScrollView, type TextInput, View } from 'react-native';
 
-import { loadCinemasAtom } from '@/atoms/cinemas/cinemaLists';
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { Chip } from '@/components/buttons/Chip';
 import { CinemaList } from '@/components/cinemas/CinemaList';
 import { SearchField } from '@/components/cinemas/SearchField';
 import { Sheet } from '@/components/layout/Sheet';
+import { useCinemaLoading } from '@/hooks/useCinemaLoading';
 import { useWording } from '@/hooks/useWording';
 
 import type { ScreenProps } from '../navigation/routes';
 
 export function CinemaSearchSheet({ navigation }: ScreenProps<'CinemaSearch'>): ReactElement {
   const wording = useWording();
-  const loadCinemas = useSetAtom(loadCinemasAtom);
   const updateState = useSetAtom(plannerStateAtom);
   const [text, setText] = useState('');
   const [chain, setChain] = useState<Chain | null>(null);
+  const field = useRef<TextInput>(null);
+  useCinemaLoading();
 
   const { t } = wording;
-
-  useEffect(() => loadCinemas(), [loadCinemas]);
 
   function handleSelect(cinema: Cinema): void {
     updateState({ cinema });
@@ -30,9 +29,9 @@ export function CinemaSearchSheet({ navigation }: ScreenProps<'CinemaSearch'>): 
   }
 
   return (
-    <Sheet title={t('search.title')} subtitle={t('search.starHint')}>
+    <Sheet title={t('search.title')} subtitle={t('search.starHint')} firstFocus={field}>
       <View className="px-4 pb-1 pt-2">
-        <SearchField label={t('search.field')} onSearch={setText} />
+        <SearchField ref={field} label={t('search.field')} onSearch={setText} />
       </View>
       <ScrollView
         horizontal

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { isFresh } from '@/utils/snapshots/isFresh';
+import { isRecent } from '@/utils/snapshots/isFresh';
 
 import { nowAtom, openDateAtom } from '../clock';
 import { currentDayAtom, dateAtom } from '../planning/plannerState';
@@ -22,7 +22,7 @@ export const snapshotAtom = atom((get) => (get(hasDayPassedAtom) ? null : get(da
 
 export const isStaleAtom = atom((get) => {
   const snapshot = get(snapshotAtom);
-  return snapshot !== null && (get(dayLoadAtom).failure !== null || !isFresh(snapshot, get(nowAtom)));
+  return snapshot !== null && (get(dayLoadAtom).failure !== null || !isRecent(snapshot, get(nowAtom)));
 });
 
 export const loadDayAtom = atom(null, async (get, set, reason: 'open' | 'refresh') => {

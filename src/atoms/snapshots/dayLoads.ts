@@ -5,12 +5,12 @@ import memoize from 'lodash.memoize';
 import type { CinemaDay, FetchSnapshot } from '@/lib/models';
 import { type Failure, fetchShowings } from '@/services/backend';
 import { readSnapshot, saveSnapshot, toSnapshotKey } from '@/storage/snapshotFiles';
-import { extendFilmOrder } from '@/utils/snapshots/films';
+import { attempt } from '@/utils/attempt';
+import { createSnapshot } from '@/utils/snapshots/createSnapshot';
 import { isFresh } from '@/utils/snapshots/isFresh';
 
 import { openDateAtom } from '../clock';
 import { followPinsAtom } from '../planning/pins';
-import { writeOrReport } from '../stored';
 
 export const UNOPENED: DayLoad = { snapshot: null, isOpened: false, isLoading: false, failure: null };
 
@@ -48,17 +48,12 @@ export const loadCinemaDayAtom = atom(null, async (get, set, day: CinemaDay, rea
   set(loadAtom, { ...opened, isLoading });
   if (!isLoading) return;
 
-  const fetched = await fetchShowings(day.cinema, day.date);
-  if (fetched.failure !== null) return set(loadAtom, { ...opened, failure: fetched.failure });
+  const { failure, reading } = await fetchShowings(day, earlier?.fetchedAt);
+  if (!reading) return set(loadAtom, { ...opened, failure });
 
-  const snapshot = {
-    ...fetched.value,
-    cinemaId: day.cinema.id,
-    date: day.date,
-    unconfirmedIds: [],
-    isWithdrawn: false,
-    filmOrder: extendFilmOrder(earlier?.filmOrder ?? [], fetched.value.showings),
-  };
-  set(showSnapshotAtom, loadAtom, { ...opened, snapshot });
-  writeOrReport(set, () => saveSnapshot(snapshot));
+  const snapshot = createSnapshot(day, reading, earlier);
+  set(showSnapshotAtom, loadAtom, { ...opened, snapshot, failure });
+
+  // Nothing is lost without the file: the day is fetched again after a restart.
+  attempt(() => saveSnapshot(snapshot));
 });

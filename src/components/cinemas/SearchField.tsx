@@ -1,18 +1,19 @@
 import debounce from 'lodash.debounce';
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, type Ref, useEffect, useMemo } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
+import { MAX_TEXT_SCALE } from '@/lib/layout';
 
 import { Glyph } from '../text/Glyph';
 
 const DEBOUNCE_MS = 100;
 const MAX_LENGTH = 100;
 
-type SearchFieldProps = { label: string; onSearch: (text: string) => void };
+type SearchFieldProps = { ref: Ref<TextInput>; label: string; onSearch: (text: string) => void };
 
 // Uncontrolled, so that a render never interrupts a Hangul syllable being composed.
-export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement {
+export function SearchField({ ref, label, onSearch }: SearchFieldProps): ReactElement {
   const palette = usePalette();
   const handleChangeText = useMemo(() => debounce(onSearch, DEBOUNCE_MS), [onSearch]);
 
@@ -21,6 +22,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
   return (
     <View className="justify-center">
       <TextInput
+        ref={ref}
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.secondary}
@@ -28,6 +30,7 @@ export function SearchField({ label, onSearch }: SearchFieldProps): ReactElement
         autoCorrect={false}
         clearButtonMode="while-editing"
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         maxLength={MAX_LENGTH}
         className="min-h-11 rounded-group bg-card py-2 pl-10 pr-3 text-[1rem] text-label"
         onChangeText={handleChangeText}

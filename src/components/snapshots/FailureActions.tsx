@@ -1,23 +1,31 @@
-import type { Chain } from '@cinema/showtimes';
-import { useSetAtom } from 'jotai';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { loadDayAtom } from '@/atoms/snapshots/currentDay';
 import { useWording } from '@/hooks/useWording';
+import type { CinemaDay } from '@/lib/models';
+import type { Failure } from '@/services/backend';
 
 import { ChainSiteLink } from '../buttons/ChainSiteLink';
 import { PillButton } from '../buttons/PillButton';
+import { RetryButton } from './RetryButton';
 
-type FailureActionsProps = { chain: Chain };
+type FailureActionsProps = { day: CinemaDay; failure: Failure; canChangeCinema?: boolean };
 
-export function FailureActions({ chain }: FailureActionsProps): ReactElement {
+export function FailureActions({ day, failure, canChangeCinema }: FailureActionsProps): ReactElement {
   const { t } = useWording();
-  const loadDay = useSetAtom(loadDayAtom);
+  const navigation = useNavigation<NavigationProp<{ CinemaSearch: undefined }>>();
 
+  const isLasting = failure === 'forbidden' || failure === 'unlisted';
+
+  // Where trying again will hardly help, Retry comes last.
   return (
     <>
-      <PillButton label={t('common.retry')} onPress={() => loadDay('refresh')} />
-      <ChainSiteLink chain={chain} />
+      {!isLasting && <RetryButton day={day} />}
+      <ChainSiteLink chain={day.cinema.chain} />
+      {isLasting && canChangeCinema && (
+        <PillButton label={t('snapshot.otherCinema')} onPress={() => navigation.navigate('CinemaSearch')} />
+      )}
+      {isLasting && <RetryButton day={day} />}
     </>
   );
 }

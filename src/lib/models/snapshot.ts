@@ -18,5 +18,8 @@ export const fetchSnapshotSchema = z.object({
   filmOrder: z.array(z.string()),
 });
 
+/** The records that one reply gave. Only a whole one shows that a record it lacks is gone. */
+export type Reading<T> = { records: T[]; fetchedAt: string; isWhole: boolean };
+
 export type CinemaDay = { cinema: Cinema; date: string };
 export type FetchSnapshot = z.infer<typeof fetchSnapshotSchema>;

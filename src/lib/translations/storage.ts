@@ -24,7 +24,7 @@ export const ko: typeof en = {
     newer: '{{topic}} 파일은 더 최신 버전의 앱에서 만든 파일이에요. 삭제하지 않고 따로 보관했어요.',
     topics: {
       settings: '설정',
-      favourites: '내 극장',
+      favourites: '자주 가는 극장',
       filmMarks: '영화 선택',
       pins: '고정한 회차',
       archive: '보관함',
