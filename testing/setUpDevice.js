@@ -15,6 +15,8 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
 afterEach(() => {
   jest.restoreAllMocks();
   const { Directory, Paths } = require('expo-file-system');
-  const folder = new Directory(Paths.document, 'planner');
-  if (folder.exists) folder.delete();
+  for (const root of [Paths.document, Paths.cache]) {
+    const folder = new Directory(root, 'planner');
+    if (folder.exists) folder.delete();
+  }
 });
