@@ -2,7 +2,7 @@ import { type FetchSnapshot, fetchSnapshotSchema } from '@/lib/models';
 
 import { defineJsonFile, type JsonFile, listFileKeys } from './files/jsonFile';
 
-// A browser gives a site about 5 MB, which the cache must not take from saved plans.
+// About a fifth of the 5 MB that a browser gives a site.
 const MAX_SNAPSHOTS = 24;
 
 function addUnconfirmedAndWithdrawn(snapshot: object): object {
@@ -40,8 +40,4 @@ export function saveSnapshot(snapshot: FetchSnapshot): void {
 
 export function deleteSnapshotsBefore(date: string): void {
   deleteSnapshots(listFileKeys('snapshot').filter((key) => key < date));
-}
-
-export function deleteAllSnapshots(): void {
-  deleteSnapshots(listFileKeys('snapshot'));
 }

@@ -1,6 +1,6 @@
 import { atom } from 'jotai';
 
-import { deleteCacheFiles } from '@/storage/cacheFiles';
+import { deleteCacheFiles } from '@/storage/files/cacheRoom';
 import { deleteSnapshotsBefore } from '@/storage/snapshotFiles';
 import { attempt } from '@/utils/attempt';
 

@@ -76,6 +76,15 @@ test.each([0, 1])('damage to copy %i of a plan is kept aside, reported and mende
   expect(listFiles()).toHaveLength(3);
 });
 
+test('a file that an editor began with a byte-order mark reads whole', () => {
+  languageFile.save('ko');
+
+  // The in-memory disk drops the mark by itself, which Android does not.
+  const text = readFile('language.a.json');
+  jest.spyOn(File.prototype, 'textSync').mockReturnValue(`\ufeff${text}`);
+  expect(languageFile.read()).toBe('ko');
+});
+
 test('a file of a newer version is never overwritten', () => {
   writeFile('language.a.json', '{"version":2}');
   languageFile.save('ko');

@@ -1,12 +1,10 @@
+import { putInDocuments } from '../../../testing/deviceDisk';
 import { getSavedPlanFile } from '../archiveFiles';
 import { calendarEntriesFile } from '../calendarFiles';
-import { getCinemaListFile } from '../cinemaFiles';
-import { favouritesFile } from '../cinemaFiles';
-import { writeFile } from '../files/disk';
+import { favouritesFile, getCinemaListFile } from '../cinemaFiles';
 import { adConsentFile, languageFile } from '../settingsFiles';
 import { readSnapshot } from '../snapshotFiles';
-import { filmMarksFile } from '../tuningFiles';
-import { plannerStateFile, resultViewFile } from '../tuningFiles';
+import { filmMarksFile, plannerStateFile, resultViewFile } from '../tuningFiles';
 import stored from './version1/files.json';
 
 const NO_STEERING = {
@@ -35,6 +33,6 @@ test.each([
     { unconfirmedIds: [], isWithdrawn: false },
   ],
 ])('%s opens whole', (name, read, added = null) => {
-  writeFile(`${name}.a.json`, JSON.stringify(stored[name]));
+  putInDocuments(`${name}.a.json`, stored[name]);
   expect(read()).toEqual(added ? { ...stored[name].data, ...added } : stored[name].data);
 });

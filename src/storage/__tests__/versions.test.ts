@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { z } from 'zod';
 
 import { DEFAULT_STATE } from '@/lib/models';
@@ -53,6 +54,28 @@ test('it is joined with what the older release saved since, and only once', () =
   expect(newer.read()).toEqual([7, 2, 5]);
   newer.save([]);
   expect(newer.read()).toEqual([]);
+});
+
+test('what two older releases set aside in turn all comes back', () => {
+  const same = (numbers) => numbers;
+  jest.spyOn(Date, 'now').mockReturnValue(1);
+  defineRelease(same, same).save([3]);
+  defineRelease(same).save([2]);
+  Date.now.mockReturnValue(2);
+  defineRelease().save([1]);
+  expect(defineRelease(same, same).read()).toEqual([3, 2, 1]);
+});
+
+test('a file that could not be read for a moment is not lost to the next save', () => {
+  const file = defineRelease();
+  file.save([1]);
+  jest.spyOn(File.prototype, 'textSync').mockImplementation(() => {
+    throw new Error('the device is locked');
+  });
+  expect(file.read()).toBeNull();
+  jest.restoreAllMocks();
+  file.save([2]);
+  expect(file.read()).toEqual([1, 2]);
 });
 
 test('after a spell on the first version, steering returns beside the later settings', () => {

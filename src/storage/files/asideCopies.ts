@@ -1,5 +1,6 @@
 import { attempt } from '@/utils/attempt';
 
+import { writeWithRoom } from './cacheRoom';
 import { listFiles, renameFile } from './disk';
 
 const ASIDE_NAME = /^aside\.\d+\.(.+)\.[ab]\.json$/;
@@ -24,5 +25,7 @@ export function listAsideCopies(): AsideCopy[] {
 
 export function setCopyAside(name: string): void {
   known = null;
-  renameFile(name, `aside.${Date.now()}.${name}`);
+
+  // A browser renames by copying.
+  writeWithRoom(name, () => renameFile(name, `aside.${Date.now()}.${name}`));
 }

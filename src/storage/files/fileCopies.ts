@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { writeWithRoom } from './cacheRoom';
 import { deleteFile, readFile, writeFile } from './disk';
 import { type FileFormat, getVersion, parseStored } from './fileFormat';
 
@@ -26,8 +27,9 @@ export function readCopy<T>(name: string, format: FileFormat<T>): FileCopy<T> {
 }
 
 export function writeCopy(name: string, version: number, sequence: number, data: unknown): void {
+  const text = JSON.stringify({ version, sequence, data });
   try {
-    writeFile(name, JSON.stringify({ version, sequence, data }));
+    writeWithRoom(name, () => writeFile(name, text));
   } catch (error) {
     // What a failed write left behind would later be reported as damage.
     deleteFile(name);

@@ -1,10 +1,10 @@
 import { attempt } from '@/utils/attempt';
 
-import { listAsideCopies, setCopyAside } from './asideCopies';
+import { listAsideCopies } from './asideCopies';
+import { defineCopyPair } from './copyPair';
 import { deleteFile, listFiles } from './disk';
-import { type FileCopy, readCopy, writeCopy } from './fileCopies';
-import { type FileFormat, getVersion } from './fileFormat';
-import { reportProblem } from './problems';
+import { type FileCopy, readCopy } from './fileCopies';
+import type { FileFormat } from './fileFormat';
 
 const COPY_ENDING = /\.[ab]\.json$/;
 
@@ -17,59 +17,12 @@ export type JsonFile<T> = {
   delete: () => void;
 };
 
-/**
- * Nothing replaces a file atomically on a phone, so each file has two copies with a sequence number.
- * The older copy is always changed first: at every moment one of the two is whole and current.
- */
+/** A stored value. Reading it brings back what an older release of the app had to set aside. */
 export function defineJsonFile<T>(name: string, format: FileFormat<T>): JsonFile<T> {
-  const { topic, join = (_returned, since) => since } = format;
-  const version = getVersion(format);
+  const { join = (_returned, since) => since } = format;
+  const pair = defineCopyPair(name, format);
 
-  // Only what people made is worth the space of a lasting second copy.
-  const isMirrored = topic !== 'cache';
-
-  function readOlderThenNewer(): [FileCopy<T>, FileCopy<T>] {
-    const a = readCopy(`${name}.a.json`, format);
-    const b = readCopy(`${name}.b.json`, format);
-    return a.sequence <= b.sequence ? [a, b] : [b, a];
-  }
-
-  function setFaultsAside(copies: FileCopy<T>[]): void {
-    const hasWholeCopy = copies.some(({ sequence }) => sequence > 0);
-    for (const { name, fault } of copies) {
-      if (!fault) continue;
-      reportProblem({ topic, cause: fault === 'damaged' && hasWholeCopy ? 'restored' : fault });
-      setCopyAside(name);
-    }
-  }
-
-  function prepareChange(): [FileCopy<T>, FileCopy<T>] {
-    const copies = readOlderThenNewer();
-    setFaultsAside(copies);
-    return copies;
-  }
-
-  function writeCopies(data: T): void {
-    const [older, newer] = prepareChange();
-    writeCopy(older.name, version, newer.sequence + 1, data);
-
-    // The data is stored by now, and the next read mends a second copy that failed.
-    attempt(() =>
-      isMirrored ? writeCopy(newer.name, version, newer.sequence + 1, data) : deleteFile(newer.name),
-    );
-  }
-
-  function readAndMend(): T | null {
-    const [older, newer] = readOlderThenNewer();
-    attempt(() => {
-      setFaultsAside([older, newer]);
-      if (isMirrored && older.sequence < newer.sequence)
-        writeCopy(older.name, version, newer.sequence, newer.data);
-    });
-    return newer.data ?? null;
-  }
-
-  /** Copies that an older app set aside, and that this one can read. */
+  /** The set-aside copies that can be read now, the most often saved first. */
   function readReturned(): FileCopy<T>[] {
     return listAsideCopies()
       .filter(({ file }) => file === name)
@@ -78,25 +31,32 @@ export function defineJsonFile<T>(name: string, format: FileFormat<T>): JsonFile
       .sort((a, b) => b.sequence - a.sequence);
   }
 
-  function deleteCopies(copies: FileCopy<T>[]): void {
-    for (const copy of copies) deleteFile(copy.name);
+  function deleteReturned(): void {
+    for (const copy of readReturned()) deleteFile(copy.name);
   }
 
-  const file: JsonFile<T> = {
+  return {
     read() {
-      const [returned, since] = [readReturned()[0]?.data, readAndMend()];
-      if (returned === undefined) return since;
-      const joined = since === null ? returned : join(returned, since);
-      attempt(() => file.save(joined));
+      const since = pair.read();
+      const returned = readReturned().map(({ data }) => data!);
+      if (returned.length === 0) return since;
+
+      const latestFirst: T[] = since === null ? returned : [since, ...returned];
+      const joined = latestFirst.reduce((later, earlier) => join(earlier, later));
+
+      // They go only once what they held is stored.
+      attempt(() => {
+        pair.save(joined);
+        deleteReturned();
+      });
       return joined;
     },
-    save(data) {
-      writeCopies(data);
-      attempt(() => deleteCopies(readReturned()));
+    save: pair.save,
+    delete() {
+      deleteReturned();
+      pair.delete();
     },
-    delete: () => deleteCopies([...readReturned(), ...prepareChange()]),
   };
-  return file;
 }
 
 /** The keys of the stored files named `<family>.<key>`. */
