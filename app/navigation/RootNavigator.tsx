@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 
+import { ChangeFilmSheet } from '../sheets/ChangeFilmSheet';
 import { CinemaSearchSheet } from '../sheets/CinemaSearchSheet';
 import { DetailsSheet } from '../sheets/DetailsSheet';
 import { FilmsSheet } from '../sheets/FilmsSheet';
@@ -56,6 +57,7 @@ export function RootNavigator({ startsAtHome }: RootNavigatorProps): ReactElemen
           <Stack.Screen name="CinemaSearch" component={CinemaSearchSheet} />
           <Stack.Screen name="Details" component={DetailsSheet} />
           <Stack.Screen name="Films" component={FilmsSheet} />
+          <Stack.Screen name="ChangeFilm" component={ChangeFilmSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,11 +17,17 @@ type RootRoutes = {
   CinemaSearch: undefined;
   Details: { over: 'results' } | undefined;
   Films: undefined;
+  ChangeFilm: { filmId: string } | undefined;
 };
 
 export type StackRoutes = PlanRoutes & ArchiveRoutes & RootRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+/** The way to Results from another tab or a sheet. A navigator follows each such object only once. */
+export function createResultsRoute(): RootRoutes['Tabs'] {
+  return { screen: 'PlanTab', params: { screen: 'Results', initial: false, pop: true } };
+}
 
 /** Gives each screen a web address, and so the browser's Back button. */
 export const LINKING: LinkingOptions<RootRoutes> = {
@@ -45,6 +51,7 @@ export const LINKING: LinkingOptions<RootRoutes> = {
       CinemaSearch: 'cinemas',
       Details: 'details',
       Films: 'films',
+      ChangeFilm: 'change',
     },
   },
 };

@@ -1,7 +1,9 @@
+import type { Showing } from '@cinema/showtimes';
+import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
-import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
+import { chosenPlanAtom, isInPaneAtom } from '@/atoms/planning/chosenPlan';
 import { cinemaAtom } from '@/atoms/planning/plannerState';
 import { Page } from '@/components/layout/Page';
 import { ResultsBody } from '@/components/results/ResultsBody';
@@ -14,9 +16,9 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElement | null {
   const { isWide } = useWindowShape();
+  const isFocused = useIsFocused();
   const store = useStore();
   const cinema = useAtomValue(cinemaAtom);
-  const wasWide = useRef(isWide);
   useDayLoading();
 
   // Reached by its address before a cinema was chosen.
@@ -26,14 +28,23 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
 
   // Folding takes the side pane away, so its plan becomes a screen.
   useEffect(() => {
-    const hasFolded = wasWide.current && !isWide;
-    wasWide.current = isWide;
-    if (hasFolded && navigation.isFocused() && store.get(chosenPlanAtom)) navigation.navigate('Detail');
-  }, [isWide, navigation, store]);
+    if (isWide || !isFocused || !store.get(isInPaneAtom)) return;
+    store.set(isInPaneAtom, false);
+    if (store.get(chosenPlanAtom)) navigation.navigate('Detail');
+  }, [isWide, isFocused, navigation, store]);
+
+  // Leaving Results closes the pane.
+  useEffect(() => () => store.set(isInPaneAtom, false), [store]);
 
   function handleOpenPlan(plan: Plan): void {
     store.set(chosenPlanAtom, plan);
+    store.set(isInPaneAtom, isWide);
     if (!isWide) navigation.navigate('Detail');
+  }
+
+  function handleChangeFilm(plan: Plan, { filmId }: Showing): void {
+    handleOpenPlan(plan);
+    navigation.navigate('ChangeFilm', { filmId });
   }
 
   return (
@@ -43,6 +54,7 @@ export function ResultsScreen({ navigation }: ScreenProps<'Results'>): ReactElem
         <ResultsBody
           cinema={cinema}
           onOpenPlan={handleOpenPlan}
+          onChangeFilm={handleChangeFilm}
           onOpenDetails={() => navigation.navigate('Details', { over: 'results' })}
           onOpenFilms={() => navigation.navigate('Films')}
         />

@@ -8,17 +8,14 @@ import { nowAtom, openDateAtom } from '../clock';
 import { chosenPlanAtom } from '../planning/chosenPlan';
 import { editPinsAtom, pinsAtom } from '../planning/pins';
 import { plannerStateAtom } from '../planning/plannerState';
-import { type DayLoad, getDayLoadAtom } from '../snapshots/dayLoads';
+import { getDayLoadAtom } from '../snapshots/dayLoads';
 import { toastAtom } from '../toast';
 
-export type LoadedCheck = PlanCheck & Pick<DayLoad, 'isLoading' | 'failure'>;
-
 /** A saved plan against the newest snapshot on the device. Null, with no snapshot read, once its date has passed. */
-export function createPlanCheckAtom(plan: SavedPlan): Atom<LoadedCheck | null> {
+export function createPlanCheckAtom(plan: SavedPlan): Atom<PlanCheck | null> {
   return atom((get) => {
     if (plan.date < get(openDateAtom)) return null;
-    const { snapshot, isLoading, failure } = get(getDayLoadAtom(get, plan));
-    return { ...checkSavedPlan(plan, snapshot, get(nowAtom)), isLoading, failure };
+    return checkSavedPlan(plan, get(getDayLoadAtom(get, plan)).snapshot, get(nowAtom));
   });
 }
 

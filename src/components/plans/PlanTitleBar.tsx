@@ -6,15 +6,15 @@ import { joinFacts } from '@/utils/wording';
 
 import { TitleBar } from '../layout/TitleBar';
 
-type PlanTitleBarProps = { plan: Plan; onBack: () => void };
+type PlanTitleBarProps = { plan: Plan; note: string; onBack: () => void };
 
-export function PlanTitleBar({ plan, onBack }: PlanTitleBarProps): ReactElement {
+export function PlanTitleBar({ plan, note, onBack }: PlanTitleBarProps): ReactElement {
   const wording = useWording();
 
   return (
     <TitleBar
       title={wording.date(plan.date, 'long')}
-      subtitle={joinFacts(wording.cinema(plan.cinema), wording.summary(plan))}
+      subtitle={joinFacts(wording.cinema(plan.cinema), note)}
       onBack={onBack}
     />
   );

@@ -1,25 +1,38 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { Showing } from '@cinema/showtimes';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 
-import { useStaleNotice } from '@/hooks/useStaleNotice';
 import { useWording } from '@/hooks/useWording';
-import type { Plan } from '@/lib/models';
+import { countChanged } from '@/utils/plans/checkShowings';
+import type { OpenPlan } from '@/utils/plans/followPlan';
+import { toPlanKey } from '@/utils/plans/planKey';
 
+import { ChangeablePlan } from '../changing/ChangeablePlan';
 import { PlanDetail } from '../plans/PlanDetail/PlanDetail';
 import { AppText } from '../text/AppText';
 
-type DetailPaneProps = { plan: Plan };
+type DetailPaneProps = { open: OpenPlan; onChangeFilm: (showing: Showing) => void };
 
-export function DetailPane({ plan }: DetailPaneProps): ReactElement {
+export function DetailPane({ open, onChangeFilm }: DetailPaneProps): ReactElement {
   const wording = useWording();
-  const staleNotice = useStaleNotice();
+  const detail = useRef<ScrollView>(null);
+
+  const planKey = toPlanKey(open.plan);
+  const changedCount = countChanged(open.checks);
+
+  // Another plan starts at its top, and so does the notice of a change.
+  useLayoutEffect(() => {
+    detail.current?.scrollTo({ y: 0, animated: false });
+  }, [planKey, changedCount]);
 
   return (
     <View className="flex-[7] pt-1">
       <AppText role="heading" aria-level={2} variant="note" className="font-semibold">
-        {wording.summary(plan)}
+        {wording.summary(open.plan)}
       </AppText>
-      <PlanDetail plan={plan} stamp={staleNotice} isPane />
+      <PlanDetail ref={detail} cinema={open.plan.cinema} isPane>
+        <ChangeablePlan open={open} onChangeFilm={onChangeFilm} />
+      </PlanDetail>
     </View>
   );
 }

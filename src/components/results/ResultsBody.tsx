@@ -1,10 +1,11 @@
-import type { Cinema } from '@cinema/showtimes';
+import type { Cinema, Showing } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useDeferredValue } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
 import { resultsAtom } from '@/atoms/planning/results';
+import { useOpenPlan } from '@/hooks/useOpenPlan';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { MARGIN } from '@/lib/layout';
 import type { Plan } from '@/lib/models';
@@ -17,6 +18,7 @@ import { Toolbar } from './Toolbar/Toolbar';
 type ResultsBodyProps = {
   cinema: Cinema;
   onOpenPlan: (plan: Plan) => void;
+  onChangeFilm: (plan: Plan, showing: Showing) => void;
   onOpenFilms: () => void;
   onOpenDetails: () => void;
 };
@@ -24,6 +26,7 @@ type ResultsBodyProps = {
 export function ResultsBody({
   cinema,
   onOpenPlan,
+  onChangeFilm,
   onOpenFilms,
   onOpenDetails,
 }: ResultsBodyProps): ReactElement {
@@ -41,6 +44,7 @@ export function ResultsBody({
   const toolbar = <Toolbar onOpenFilms={onOpenFilms} onOpenDetails={onOpenDetails} />;
   const bestPlan = results?.combinations[0] && results.makePlan(results.combinations[0]);
   const shownPlan = isWide ? (chosenPlan ?? bestPlan) : null;
+  const open = useOpenPlan(shownPlan);
 
   // The list keeps its place in the tree, so folding keeps its scroll position.
   return (
@@ -51,13 +55,15 @@ export function ResultsBody({
         <PlanList
           cinema={cinema}
           results={results}
-          chosenKey={shownPlan ? toPlanKey(shownPlan) : null}
+          chosenKey={open && toPlanKey(open.plan)}
           margin={isWide ? 0 : MARGIN}
           toolbar={!isWide && isShort ? toolbar : null}
           onOpen={onOpenPlan}
         />
       </View>
-      {shownPlan && <DetailPane plan={shownPlan} />}
+      {shownPlan && open && (
+        <DetailPane open={open} onChangeFilm={(showing) => onChangeFilm(shownPlan, showing)} />
+      )}
     </View>
   );
 }

@@ -20,6 +20,10 @@ export type ShowingCheck = {
   nearest?: Showing;
 };
 
+export function toUnchecked(showing: Showing): ShowingCheck {
+  return { state: 'unchecked', latest: showing, changes: [] };
+}
+
 function listChanges(planned: Showing, listed: Showing): ShowingChange[] {
   const changes: ShowingChange[] = [];
   if (listed.soldOut && !planned.soldOut) changes.push('soldOut');
@@ -36,20 +40,23 @@ function findNearest(showing: Showing, listed: readonly Showing[], minute: numbe
 }
 
 function checkShowing(showing: Showing, snapshot: FetchSnapshot | null, minute: number): ShowingCheck {
-  const unseen = { latest: withoutSeats(showing), changes: [] };
+  const listed = snapshot && findListed(showing, snapshot.showings);
 
   // Chains drop a showing once it begins.
-  if (toSpan(showing).start < minute) return { ...unseen, state: 'begun' };
-  if (!snapshot) return { state: 'unchecked', latest: showing, changes: [] };
+  if (toSpan(showing).start < minute) {
+    return { state: 'begun', latest: withoutSeats(listed ?? showing), changes: [] };
+  }
+  if (!snapshot) return toUnchecked(showing);
 
   // A partial reply proves only what it holds: a twin in another hall may play beside the showing.
-  const listed = findListed(showing, snapshot.showings);
   const isInReply = listed?.id === showing.id && !snapshot.unconfirmedIds.includes(showing.id);
-  if (snapshot.status === 'partial' && !isInReply) return { ...unseen, state: 'unconfirmed' };
+  if (snapshot.status === 'partial' && !isInReply) {
+    return { state: 'unconfirmed', latest: withoutSeats(showing), changes: [] };
+  }
 
   if (listed) return { state: 'checked', latest: listed, changes: listChanges(showing, listed) };
   const nearest = findNearest(showing, snapshot.showings, minute);
-  return { ...unseen, state: 'checked', changes: ['gone'], nearest };
+  return { state: 'checked', latest: withoutSeats(showing), changes: ['gone'], nearest };
 }
 
 /** Compares a plan with a snapshot that is no older than it. */
@@ -60,6 +67,10 @@ export function checkShowings(plan: Plan, snapshot: FetchSnapshot | null, now: n
 
 export function isGone({ changes }: ShowingCheck): boolean {
   return changes.includes('gone');
+}
+
+export function isUnchanged({ state, changes }: ShowingCheck): boolean {
+  return state === 'checked' && changes.length === 0;
 }
 
 export function countChanged(checks: readonly ShowingCheck[]): number {

@@ -1,31 +1,40 @@
-import { formatMinutes } from '@cinema/showtimes';
-import type { ReactElement } from 'react';
+import { formatMinutes, type Showing } from '@cinema/showtimes';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/hooks/useTextScale';
 import { useWording } from '@/hooks/useWording';
+import { formatSpan } from '@/utils/plans/spans';
 import type { Stop } from '@/utils/plans/stops';
 import { joinFacts } from '@/utils/wording';
 
+import { Tappable } from '../../buttons/Tappable';
 import { AppText } from '../../text/AppText';
-import { SeatsLabel } from '../SeatsLabel';
+import { Glyph } from '../../text/Glyph';
 
-const TIME_WIDTH = 52;
+const ROW = { testID: 'schedule-stop', className: 'flex-row gap-2.5' };
 
-type ScheduleStopProps = { stop: Stop };
+type ScheduleStopProps = {
+  stop: Stop;
+
+  /** Null puts the times above the title. */
+  timeWidth: number | null;
+  children: ReactNode;
+  onChoose?: (showing: Showing) => void;
+};
 
 export function ScheduleStop({
-  stop: { showing, start, end, color, gapAfter, mealsAfter },
+  stop: { showing, start, end, color },
+  timeWidth,
+  children,
+  onChoose,
 }: ScheduleStopProps): ReactElement {
   const wording = useWording();
-  const timeColumn = { width: TIME_WIDTH * useTextScale() };
 
   const { t } = wording;
-
-  return (
+  const content = (
     <>
-      <View className="min-h-[68px] flex-row gap-2.5">
-        <View className="justify-between" style={timeColumn}>
+      {timeWidth !== null && (
+        <View className="min-h-[68px] justify-between" style={{ width: timeWidth }}>
           <AppText variant="figure" tone="accent">
             {formatMinutes(start)}
           </AppText>
@@ -33,30 +42,34 @@ export function ScheduleStop({
             {formatMinutes(end)}
           </AppText>
         </View>
-        <View className="w-1 rounded-full" style={{ backgroundColor: color }} />
-        <View className="flex-1 items-start gap-0.5">
-          <AppText variant="strong" className="w-full">
+      )}
+      <View className="w-1 rounded-full" style={{ backgroundColor: color }} />
+      <View className="flex-1 gap-0.5">
+        {timeWidth === null && (
+          <AppText variant="figure" tone="accent">
+            {formatSpan({ start, end })}
+          </AppText>
+        )}
+        <View className="flex-row items-center gap-1">
+          <AppText variant="strong" className="flex-1">
             {wording.title(showing)}
           </AppText>
-          <AppText variant="note" tone="secondary" className="w-full">
-            {joinFacts(wording.hall(showing), t('common.minutes', { minutes: showing.runtimeMin }))}
-          </AppText>
-          <SeatsLabel showing={showing} wording={wording} />
+          {onChoose && <Glyph name="chevron-forward" size={18} tone="secondary" />}
         </View>
+        <AppText variant="note" tone="secondary">
+          {joinFacts(wording.hall(showing), t('common.minutes', { minutes: showing.runtimeMin }))}
+        </AppText>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">{children}</View>
       </View>
-      {gapAfter !== null && (
-        <View className="flex-row gap-2.5 py-1">
-          <View style={timeColumn} />
-          <View className="w-1 items-center justify-evenly">
-            {[0, 1, 2].map((dot) => (
-              <View key={dot} className="size-[3px] rounded-full bg-secondary" />
-            ))}
-          </View>
-          <AppText variant="note" tone="secondary" className="flex-1 py-1">
-            {wording.gap(gapAfter, mealsAfter)}
-          </AppText>
-        </View>
-      )}
     </>
+  );
+  return onChoose ? (
+    <Tappable {...ROW} onPress={() => onChoose(showing)}>
+      {content}
+    </Tappable>
+  ) : (
+    <View {...ROW} accessible>
+      {content}
+    </View>
   );
 }
