@@ -26,10 +26,6 @@ const createDeviceProject = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '\\.css$': '<rootDir>/testing/emptyModule.js',
-
-    // Metro takes this source too. In the compiled copy, Babel cannot tell which callbacks are worklets.
-    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-    '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
   },
   setupFilesAfterEnv: ['<rootDir>/testing/setUpDevice.js'],
   transformIgnorePatterns,

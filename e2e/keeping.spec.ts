@@ -33,6 +33,70 @@ test('an odd title stays text on screen, in copied text and in the calendar file
   await expect(app.button('Add again')).toBeVisible();
 });
 
+test('a calendar file is named after its cinema and business date', async ({ app, page }) => {
+  await app.open([showing('X', '24:10-25:00'), DAY[2]]);
+  await app.plan();
+  await app.card('Z').click();
+  const [file] = await Promise.all([page.waitForEvent('download'), app.button('Add to calendar').click()]);
+  expect(file.suggestedFilename()).toBe('films-2027-01-09-CGV-Riverside.ics');
+});
+
+test('copying works without the Clipboard API, and fails aloud when the browser refuses', async ({
+  app,
+  page,
+}) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.card('Z').click();
+  const clipboard = await page.evaluateHandle(() => navigator.clipboard);
+  await page.evaluate(() => delete Navigator.prototype.clipboard);
+  await app.button('Copy text').click();
+  await expect(page.getByText('Copied.', { exact: true })).toBeVisible();
+  expect(await clipboard.evaluate((board) => board.readText())).toContain('\n25:30–27:00 Z (IMAX)');
+
+  await page.evaluate(() => void (document.execCommand = () => false));
+  await app.button('Copy text').click();
+  await expect(page.getByText('The text could not be copied.')).toBeVisible();
+});
+
+test('on a phone’s side the archive and Compare have room, and a short film is named whole', async ({
+  app,
+  page,
+}) => {
+  await app.open([showing('A short film with a long, long title', '24:30-24:53'), DAY[1], DAY[2]]);
+  await app.plan();
+  await app.button('Save to archive').first().click();
+  await app.button('Save to archive').click();
+  await app.tab('Archive').click();
+  await page.setViewportSize({ width: 844, height: 390 });
+  for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
+  for (const index of [0, 1])
+    await expect(page.getByTestId('archive-row').nth(index)).toBeInViewport({ ratio: 0.8 });
+
+  await app.button('Compare 2 plans').click();
+  const labels = page.getByTestId('compare-label');
+  await expect(labels.first()).toBeInViewport({ ratio: 1 });
+  await expect(async () => {
+    const [short, next] = [await labels.nth(0).boundingBox(), await labels.nth(1).boundingBox()];
+    expect(short.y + short.height).toBeLessThan(next.y);
+  }).toPass({ timeout: 5000 });
+});
+
+test('a short drag on an archive row neither deletes nor opens its plan', async ({ app, page }) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.button('Save to archive').first().click();
+  await app.tab('Archive').click();
+  const row = page.getByTestId('archive-row');
+  await row.hover({ position: { x: 300, y: 30 } });
+  const { x, y } = await row.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x + 240, y + 30, { steps: 8 });
+  await page.mouse.up();
+  await page.getByRole('checkbox').click();
+  await expect(page).toHaveURL(/archive$/);
+});
+
 test.describe('in Korean', () => {
   test.use({ locale: 'ko-KR', deviceScaleFactor: 2.625 });
 
@@ -108,6 +172,6 @@ test('every screen works after Clear cache, and axe finds nothing serious', asyn
   await expect(page.getByTestId('compare-column')).toHaveCount(2);
   await expect(page.getByTestId('compare-column').filter({ hasText: 'Sold out' })).toContainText('ZIMAX');
   await app.button('Back').click();
-  await visit(app.button(/→ Z$/));
+  await visit(app.button(/25:30 Z/));
   await expect(page.getByText(/^Saved at Sat 9 Jan 08:0/)).toBeVisible();
 });

@@ -8,7 +8,7 @@ import { standInForBackend } from './standInBackend';
 import { MORNING } from './timetables';
 
 jest.mock('@react-native-community/datetimepicker', () => 'TimePicker');
-jest.mock('expo-calendar', () => ({}));
+
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,4 +1,6 @@
 require('react-native-gesture-handler/jestSetup');
+require('./standInCalendar');
+require('./standInSharing');
 
 // No test reaches it: each one that fetches replaces `fetch`.
 process.env.EXPO_PUBLIC_API_URL = 'https://backend.invalid';

@@ -20,7 +20,7 @@ export function CompareScreen({ navigation, route }: ScreenProps<'Compare'>): Re
     <Page>
       <TitleBar title={t('archive.compare')} onBack={navigation.goBack} />
       {plans.length > 0 ? (
-        <Comparison plans={plans} />
+        <Comparison plans={plans} onOpen={(id) => navigation.navigate('SavedPlan', { id })} />
       ) : (
         <EmptyState glyph="bookmark-outline" message={t('archive.gone')} />
       )}

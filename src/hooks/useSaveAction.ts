@@ -1,6 +1,6 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 
-import { savedPlanKeysAtom, savePlanAtom } from '@/atoms/archive/savedPlans';
+import { savedPlansByKeyAtom, savePlanAtom } from '@/atoms/archive/savedPlans';
 import type { Plan } from '@/lib/models';
 import { toPlanKey } from '@/utils/plans/planKey';
 
@@ -15,7 +15,7 @@ type SaveAction = {
 
 export function useSaveAction(plan: Plan): SaveAction {
   const { t } = useWording();
-  const isSaved = useAtomValue(savedPlanKeysAtom).has(toPlanKey(plan));
+  const isSaved = useAtomValue(savedPlansByKeyAtom).has(toPlanKey(plan));
   const savePlan = useSetAtom(savePlanAtom);
 
   return {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { joinBy } from './files/fileFormat';
 import { defineJsonFile } from './files/jsonFile';
 
+/** `planKey` names the showings that were added together. */
 const calendarEntrySchema = z.object({ planKey: z.string(), eventIds: z.array(z.string()) });
 
 /** Apart from the archive, since a plan can be in the calendar without being saved. */

@@ -1,7 +1,6 @@
 import { useSetAtom } from 'jotai';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { deletePlanAtom } from '@/atoms/archive/savedPlans';
 import { useWording } from '@/hooks/useWording';
@@ -11,11 +10,10 @@ import { joinFacts } from '@/utils/wording';
 
 import { GlyphButton } from '../buttons/GlyphButton';
 import { Tappable } from '../buttons/Tappable';
+import { ChangedMark } from '../checking/ChangedMark';
 import { CinemaName } from '../cinemas/CinemaName';
 import { AppText } from '../text/AppText';
-import { Glyph } from '../text/Glyph';
-
-const DELETE_DISTANCE = 100;
+import { SwipeToDelete } from './SwipeToDelete';
 
 type ArchiveRowProps = {
   plan: SavedPlan;
@@ -36,64 +34,50 @@ export function ArchiveRow({
 }: ArchiveRowProps): ReactElement {
   const wording = useWording();
   const deletePlan = useSetAtom(deletePlanAtom);
-  const swipeable = useRef<SwipeableMethods>(null);
-
-  // A browser still sends a click when a drag ends.
-  const isDragging = useRef(false);
 
   const { t } = wording;
-  const span = formatSpan(toPlanSpan(plan), ' – ');
-  const titles = plan.showings.map(wording.title).join(' → ');
-  const name = joinFacts(wording.cinema(plan.cinema), span, wording.summary(plan));
+  const tone = isPast ? 'secondary' : 'label';
 
-  function handleSwiped(): void {
-    if (!deletePlan(plan)) swipeable.current?.close();
-  }
+  // With its start and hall, since two plans can differ in nothing else.
+  const films = plan.showings.map((showing) => [wording.showing(showing), wording.hall(showing)]);
 
   return (
-    <Swipeable
-      ref={swipeable}
-      rightThreshold={DELETE_DISTANCE}
-      renderRightActions={() => (
-        <View className="flex-1 items-end justify-center bg-warning pr-6">
-          <Glyph name="trash" size={22} tone="inverse" />
-        </View>
-      )}
-      onSwipeableOpenStartDrag={() => (isDragging.current = true)}
-      onSwipeableClose={() => (isDragging.current = false)}
-      onSwipeableOpen={handleSwiped}
-    >
+    <SwipeToDelete onDelete={() => deletePlan(plan)}>
       <View testID="archive-row" className="flex-row bg-card pl-1">
         <GlyphButton
           role="checkbox"
           aria-checked={isTicked}
-          label={t('archive.choose', { plan: name })}
+          label={t('archive.choose', { plan: joinFacts(wording.cinema(plan.cinema), ...films.flat()) })}
           glyph={isTicked ? 'checkmark-circle' : 'ellipse-outline'}
           tone={isTicked ? 'accent' : 'secondary'}
           disabled={!isTicked && !canTick}
-          onPress={() => isDragging.current || onTick()}
+          className="self-start pb-10 pt-2.5"
+          onPress={onTick}
         />
         <Tappable
-          aria-label={joinFacts(name, titles)}
           accessibilityActions={[{ name: 'delete', label: t('archive.delete') }]}
           className="flex-1 gap-0.5 py-2.5 pr-4"
           onAccessibilityAction={() => deletePlan(plan)}
-          onPress={() => isDragging.current || onOpen()}
+          onPress={onOpen}
         >
-          <CinemaName cinema={plan.cinema} tone={isPast ? 'secondary' : 'label'} />
+          <CinemaName cinema={plan.cinema} tone={tone} />
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText variant="value" tone={isPast ? 'secondary' : 'accent'}>
-              {span}
+              {formatSpan(toPlanSpan(plan), ' – ')}
             </AppText>
             <AppText variant="note" tone="secondary" className="shrink">
               {wording.summary(plan)}
             </AppText>
           </View>
-          <AppText variant="note" tone="secondary" numberOfLines={2}>
-            {titles}
-          </AppText>
+          {films.map(([film, hall]) => (
+            <AppText key={film} variant="note" tone={tone}>
+              {film}
+              <AppText variant="caption" tone="secondary">{` · ${hall}`}</AppText>
+            </AppText>
+          ))}
+          <ChangedMark plan={plan} />
         </Tappable>
       </View>
-    </Swipeable>
+    </SwipeToDelete>
   );
 }

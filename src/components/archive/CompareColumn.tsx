@@ -1,49 +1,73 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
+import type { TimeScale } from '@/utils/archive/timeScale';
 import { createPlanSentence } from '@/utils/plans/planSentence';
-import type { Span } from '@/utils/plans/spans';
 import { listStops } from '@/utils/plans/stops';
 
+import { Tappable } from '../buttons/Tappable';
 import { CompareLabel } from './CompareLabel';
 
-type CompareColumnProps = { plan: Plan; axis: Span; pointsPerMinute: number };
+type CompareColumnProps = {
+  plan: Plan;
+  differingIds: string[];
+  scale: TimeScale;
+  height: number;
+  onLabelHeight: (showingId: string, height: number) => void;
+  onOpen: () => void;
+};
 
-export function CompareColumn({ plan, axis, pointsPerMinute }: CompareColumnProps): ReactElement {
+export function CompareColumn({
+  plan,
+  differingIds,
+  scale,
+  height,
+  onLabelHeight,
+  onOpen,
+}: CompareColumnProps): ReactElement {
   const wording = useWording();
   const palette = usePalette();
-  const bars = listStops(plan).map((stop) => ({
-    stop,
-    top: (stop.start - axis.start) * pointsPerMinute,
-    height: (stop.end - stop.start) * pointsPerMinute,
-  }));
+
+  // In points: on a phone, a shape sized in percent keeps its old size after a fold or rotation.
+  const [width, setWidth] = useState(0);
+
+  const stops = listStops(plan);
+  const differing = plan.showings.filter(({ id }) => differingIds.includes(id)).map(wording.showing);
+  const difference = differing.length > 0 ? ` ${wording.t('archive.differs')}: ${differing.join('; ')}.` : '';
 
   return (
-    <View
+    <Tappable
       testID="compare-column"
-      accessible
-      role="img"
-      aria-label={createPlanSentence(plan, wording)}
+      aria-label={createPlanSentence(plan, wording) + difference}
       className="flex-1"
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onPress={onOpen}
     >
-      <Svg width="100%" height={(axis.end - axis.start) * pointsPerMinute}>
-        {bars.map(({ stop, top, height }) => (
-          <G key={stop.showing.id} fill={stop.color}>
-            <Rect y={top} width="100%" height={height} rx={6} fill={palette.card} />
-            <Rect y={top} width="100%" height={height} rx={6} opacity={0.22} />
-            <Rect y={top} width={4} height={height} rx={2} />
-          </G>
-        ))}
+      <Svg width={width} height={height} pointerEvents="none">
+        {stops.map(({ showing, start, end, color }) => {
+          const bar = { y: scale(start), height: scale(end) - scale(start) };
+          return (
+            <G key={showing.id} fill={color}>
+              <Rect {...bar} width={width} rx={6} fill={palette.card} />
+              <Rect {...bar} width={width} rx={6} opacity={0.22} />
+              <Rect {...bar} width={4} rx={2} />
+            </G>
+          );
+        })}
       </Svg>
-      {bars.map(({ stop, top, height }) => (
-        <View key={stop.showing.id} className="absolute inset-x-0 overflow-hidden" style={{ top, height }}>
-          <CompareLabel stop={stop} />
-        </View>
+      {stops.map((stop) => (
+        <CompareLabel
+          key={stop.showing.id}
+          stop={stop}
+          top={scale(stop.start)}
+          isDiffering={differingIds.includes(stop.showing.id)}
+          onHeight={(labelHeight) => onLabelHeight(stop.showing.id, labelHeight)}
+        />
       ))}
-    </View>
+    </Tappable>
   );
 }

@@ -7,37 +7,45 @@ import type { Stop } from '@/utils/plans/stops';
 
 import { AppText } from '../text/AppText';
 
-// The minutes of a bar that one line of text takes, and those that the times and the padding take.
-const MINUTES_PER_LINE = 18;
-const MINUTES_FOR_TIMES = 24;
+const BADGE = 'self-start rounded-badge px-1';
 
-// About what one line of the narrowest column holds.
-const CHARACTERS_PER_LINE = 12;
+type CompareLabelProps = {
+  stop: Stop;
+  top: number;
+  isDiffering: boolean;
+  onHeight: (height: number) => void;
+};
 
-type CompareLabelProps = { stop: Stop };
-
-export function CompareLabel({ stop }: CompareLabelProps): ReactElement {
+export function CompareLabel({ stop, top, isDiffering, onHeight }: CompareLabelProps): ReactElement {
   const wording = useWording();
 
-  const { showing, start, end } = stop;
-  const format = wording.format(showing);
-  const lines = Math.floor((end - start - MINUTES_FOR_TIMES) / MINUTES_PER_LINE) - Number(showing.soldOut);
-  const formatLines = format.length > CHARACTERS_PER_LINE && lines >= 4 ? 2 : 1;
+  const { showing } = stop;
 
+  // Grey and red text would be too faint on a tinted bar.
   return (
-    <View className="pl-2 pr-0.5 pt-1">
-      <AppText variant="tick">{formatSpan(stop)}</AppText>
-      {showing.soldOut && (
-        <AppText variant="badge" tone="inverse" className="self-start rounded-badge bg-warning px-1">
-          {wording.seats(showing)}
+    <View
+      testID="compare-label"
+      className="absolute inset-x-0 py-1 pl-2 pr-0.5"
+      style={{ top }}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+    >
+      {isDiffering && (
+        <AppText variant="badge" tone="inverse" className={`${BADGE} mb-0.5 bg-label`}>
+          {wording.t('archive.differs')}
         </AppText>
       )}
-      <AppText variant="caption" className="font-semibold" numberOfLines={Math.max(1, lines - formatLines)}>
+      <AppText variant="tick">{formatSpan(stop)}</AppText>
+      <AppText variant="caption" className="font-bold">
         {wording.title(showing)}
       </AppText>
-      <AppText variant="caption" numberOfLines={formatLines}>
-        {format}
-      </AppText>
+      <AppText variant="caption">{wording.hall(showing)}</AppText>
+      {showing.soldOut ? (
+        <AppText variant="badge" tone="inverse" className={`${BADGE} bg-warning`}>
+          {wording.seats(showing)}
+        </AppText>
+      ) : (
+        <AppText variant="caption">{wording.seats(showing)}</AppText>
+      )}
     </View>
   );
 }

@@ -1,62 +1,68 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
-import { useWording } from '@/hooks/useWording';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import type { SavedPlan } from '@/lib/models';
+import { listDifferingIds } from '@/utils/archive/differences';
 import { matchColors } from '@/utils/archive/matchColors';
-import { toPlanSpan } from '@/utils/plans/spans';
+import { createTimeScale } from '@/utils/archive/timeScale';
+import { toSpan } from '@/utils/plans/spans';
 import { createAxis, listTicks } from '@/utils/plans/timeAxis';
 
 import { AppText } from '../text/AppText';
 import { CompareColumn } from './CompareColumn';
+import { CompareHeader } from './CompareHeader';
 
 const POINTS_PER_MINUTE = 0.9;
 const HOURS_WIDTH = 22;
 const MIN_COLUMN_WIDTH = 90;
 
-type ComparisonProps = { plans: SavedPlan[] };
+type ComparisonProps = { plans: SavedPlan[]; onOpen: (id: string) => void };
 
-export function Comparison({ plans }: ComparisonProps): ReactElement {
-  const wording = useWording();
+export function Comparison({ plans, onOpen }: ComparisonProps): ReactElement {
   const textScale = useTextScale();
+  const { isShort } = useWindowShape();
+  const [labelHeights, setLabelHeights] = useState<Record<string, number>>({});
 
-  const axis = createAxis(plans.map(toPlanSpan));
-  const pointsPerMinute = POINTS_PER_MINUTE * textScale;
+  const labels = plans.flatMap(({ id, showings }) =>
+    showings.map((showing) => ({ ...toSpan(showing), height: labelHeights[id + showing.id] ?? 0 })),
+  );
+  const axis = createAxis(labels);
+  const scale = createTimeScale(axis, POINTS_PER_MINUTE * textScale, labels);
   const columns = { marginLeft: HOURS_WIDTH * textScale };
+
+  function handleLabelHeight(key: string, height: number): void {
+    // A browser measures a covered screen as empty.
+    if (height > 0) setLabelHeights((heights) => ({ ...heights, [key]: Math.round(height) }));
+  }
+
+  const headers = (
+    <View className="flex-row gap-1 py-2" style={columns}>
+      {plans.map((plan) => (
+        <CompareHeader key={plan.id} plan={plan} onOpen={() => onOpen(plan.id)} />
+      ))}
+    </View>
+  );
 
   // Large text makes the columns wider than the screen; they then scroll sideways together.
   return (
     <ScrollView
       horizontal
-      tabIndex={0}
       contentContainerClassName="w-full px-2"
       contentContainerStyle={{ minWidth: (HOURS_WIDTH + MIN_COLUMN_WIDTH * plans.length) * textScale + 24 }}
     >
       <View className="flex-1">
-        <View className="flex-row gap-1 py-2" style={columns}>
-          {plans.map((plan) => (
-            <View key={plan.id} accessible className="flex-1 rounded-[10px] bg-card p-1.5">
-              <AppText variant="caption" className="font-bold">
-                {wording.cinema(plan.cinema)}
-              </AppText>
-              <AppText variant="caption" tone="secondary" className="grow">
-                {wording.date(plan.date, 'short')}
-              </AppText>
-              <AppText variant="caption" tone="accent" className="font-semibold">
-                {wording.totals(plan).join('\n')}
-              </AppText>
-            </View>
-          ))}
-        </View>
-        <ScrollView tabIndex={0} contentContainerClassName="pb-8 pt-1">
+        {!isShort && headers}
+        <ScrollView testID="compare-columns" contentContainerClassName="pb-8 pt-1">
+          {isShort && headers}
           <View>
             {listTicks(axis, 1).map((tick) => (
               <View
                 key={tick}
                 aria-hidden
                 className="absolute inset-x-0 border-t-[0.5px] border-divider"
-                style={{ top: (tick - axis.start) * pointsPerMinute }}
+                style={{ top: scale(tick) }}
               >
                 <AppText variant="tick" tone="secondary">
                   {tick / 60}
@@ -65,7 +71,15 @@ export function Comparison({ plans }: ComparisonProps): ReactElement {
             ))}
             <View className="flex-row gap-1" style={columns}>
               {matchColors(plans).map((plan) => (
-                <CompareColumn key={plan.id} plan={plan} axis={axis} pointsPerMinute={pointsPerMinute} />
+                <CompareColumn
+                  key={plan.id}
+                  plan={plan}
+                  differingIds={listDifferingIds(plan, plans)}
+                  scale={scale}
+                  height={scale(axis.end)}
+                  onLabelHeight={(showingId, height) => handleLabelHeight(plan.id + showingId, height)}
+                  onOpen={() => onOpen(plan.id)}
+                />
               ))}
             </View>
           </View>

@@ -23,6 +23,7 @@ export const en = {
     short: '{{shortWeekday}} {{day}} {{shortMonth}}',
     full: '{{weekday}} {{day}} {{month}} {{year}}',
     today: 'Today',
+    midnightHour: '12',
   },
 };
 
@@ -36,5 +37,6 @@ export const ko: typeof en = {
     short: '{{shortMonth}} {{day}}일({{shortWeekday}})',
     full: '{{year}}년 {{month}} {{day}}일 {{weekday}}',
     today: '오늘',
+    midnightHour: '0',
   },
 };

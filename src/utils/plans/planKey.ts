@@ -8,3 +8,7 @@ export function joinShowingIds(showingIds: readonly string[]): string {
 export function toPlanKey({ showings }: Plan): string {
   return joinShowingIds(showings.map(({ id }) => id));
 }
+
+export function holdsShowing(planKey: string, showingId: string): boolean {
+  return `|${planKey}|`.includes(`|${showingId}|`);
+}

@@ -5,27 +5,33 @@ import type { Plan } from '@/lib/models';
 import type { Wording } from '../wording';
 
 export type FilmEvent = {
-  id: string;
+  showingId: string;
   title: string;
   location: string;
   notes: string;
-  start: Date;
-  end: Date;
+  startDate: Date;
+  endDate: Date;
 };
 
 export type CalendarResult = {
-  /** `leftovers`: adding failed, and so did taking back the events in `eventIds`. */
-  outcome: 'added' | 'downloaded' | 'denied' | 'noCalendar' | 'failed' | 'leftovers';
-  eventIds: string[];
+  /** `unlisted`: the phone would not list its calendars. `leftovers`: adding failed, and so did taking back. */
+  outcome: 'added' | 'downloaded' | 'denied' | 'unlisted' | 'noCalendar' | 'failed' | 'leftovers';
+
+  /** The events that the attempt left in the calendar. */
+  added: { showingId: string; eventId: string }[];
+  calendarName?: string;
 };
+
+/** Adds all of the events or none. `fileName` is for browsers, which download them. */
+export type AddToCalendar = (events: FilmEvent[], fileName: string) => Promise<CalendarResult>;
 
 export function createFilmEvents({ cinema, showings }: Plan, wording: Wording): FilmEvent[] {
   return showings.map((showing) => ({
-    id: showing.id,
+    showingId: showing.id,
     title: wording.title(showing),
     location: wording.cinema(cinema),
     notes: `${wording.hall(showing)}\n${wording.t('plan.notATicket', { chain: wording.chain(cinema.chain) })}`,
-    start: parseSeoulTime(showing.start).toJSDate(),
-    end: parseSeoulTime(showing.end).toJSDate(),
+    startDate: parseSeoulTime(showing.start).toJSDate(),
+    endDate: parseSeoulTime(showing.end).toJSDate(),
   }));
 }

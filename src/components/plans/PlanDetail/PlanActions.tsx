@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { addPlanToCalendarAtom, type CalendarProblem } from '@/atoms/archive/calendar';
+import { addPlanToCalendarAtom, type CalendarProblem, type Repeats } from '@/atoms/archive/calendar';
 import { toastAtom } from '@/atoms/toast';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -14,6 +14,7 @@ import { createPlanText } from '@/utils/sharing/planText';
 import { PosterShare } from '../Poster/PosterShare';
 import { ActionTile } from './ActionTile';
 import { CalendarNotice } from './CalendarNotice';
+import { SavedCopyNotice } from './SavedCopyNotice';
 
 // Two pairs, so that four tiles wrap to two rows of two.
 const PAIR_WIDTH = 136;
@@ -30,7 +31,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
   const [problem, setProblem] = useState<CalendarProblem | null>(null);
 
   const { t } = wording;
-  const pair = { className: 'shrink grow flex-row gap-2', style: { flexBasis: PAIR_WIDTH * textScale } };
+  const pair = { className: 'max-w-full grow flex-row gap-2', style: { flexBasis: PAIR_WIDTH * textScale } };
 
   async function handleCopy(): Promise<void> {
     showToast({
@@ -38,9 +39,9 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
     });
   }
 
-  async function handleAdd(isRepeatConfirmed: boolean): Promise<void> {
+  async function handleAdd(repeats: Repeats): Promise<void> {
     setProblem(null);
-    setProblem(await addToCalendar({ plan, wording, isRepeatConfirmed }));
+    setProblem(await addToCalendar({ plan, wording, repeats }));
   }
 
   function handleShared(hasWorked: boolean): void {
@@ -50,12 +51,9 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
 
   return (
     <View className="gap-2">
+      <SavedCopyNotice plan={plan} />
       {problem && (
-        <CalendarNotice
-          problem={problem}
-          onAddAgain={() => handleAdd(true)}
-          onClose={() => setProblem(null)}
-        />
+        <CalendarNotice plan={plan} problem={problem} onAdd={handleAdd} onClose={() => setProblem(null)} />
       )}
       <View className="flex-row flex-wrap gap-2">
         <View {...pair}>
@@ -81,7 +79,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
             glyph="calendar-outline"
             label={t('calendar.short')}
             fullLabel={t('calendar.add')}
-            onPress={() => handleAdd(false)}
+            onPress={() => handleAdd('ask')}
           />
         </View>
       </View>

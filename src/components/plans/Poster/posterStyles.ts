@@ -8,7 +8,7 @@ const DESIGN_WIDTH = 360;
 const { page, card, label, secondary, accent } = PALETTES.light;
 
 type PosterStyles = Record<'page' | 'card' | 'row' | 'times' | 'bar' | 'film', ViewStyle> &
-  Record<'heading' | 'start' | 'end' | 'title' | 'note' | 'gap' | 'footer', TextStyle>;
+  Record<'heading' | 'start' | 'end' | 'title' | 'note' | 'smallHours' | 'gap' | 'footer', TextStyle>;
 
 /** Every length scales with the width, so the image is the same at any pixel ratio. */
 export function createPosterStyles(width: number): PosterStyles {
@@ -30,6 +30,7 @@ export function createPosterStyles(width: number): PosterStyles {
     end: { ...text(13, secondary), fontFamily: HEAVY_FONT },
     title: { ...text(16, label), fontWeight: '700' },
     note: text(13, secondary),
+    smallHours: { ...text(13, accent), fontWeight: '600' },
     gap: { ...text(12, secondary), marginLeft: 72 * unit, marginVertical: 7 * unit },
     footer: { ...text(12, secondary), textAlign: 'center' },
   };
