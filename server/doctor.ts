@@ -3,48 +3,39 @@ import {
   type Chain,
   CHAIN_NAMES,
   CHAINS,
+  type CinemasReply,
   getSeoulDate,
+  type ReplyEnvelope,
   type ShowingsReply,
 } from '@cinema/showtimes';
 import { Command } from 'commander';
 
 import { createLiveSource } from './live/createLiveSource';
-import type { Source } from './source';
+import { unpack } from './packedReply';
+import type { PackedSource } from './source';
 
-// Large branches, asked for when a chain gives no list.
+// Large branches, which are sure to have showings.
 const KNOWN_BRANCHES: Record<Chain, string> = { A: '0013', B: '1016', C: '1351' };
 
 type Finding = { isGood: boolean; text: string };
-type Reading = Pick<ShowingsReply, 'status' | 'message'> & { records: unknown[] };
 
-async function examine(subject: string, read: () => Promise<Reading>): Promise<Finding> {
-  try {
-    const { status, message = '', records } = await read();
-    const verdict = status === 'ok' && records.length === 0 ? 'empty' : status;
-    return {
-      isGood: verdict === 'ok',
-      text: `${verdict.padEnd(8)}${subject}: ${records.length} read. ${message}`,
-    };
-  } catch (error) {
-    return { isGood: false, text: `${'failed'.padEnd(8)}${subject}: ${(error as Error).message}` };
-  }
+function examine(subject: string, { status, message = '' }: ReplyEnvelope, count: number): Finding {
+  const verdict = status === 'ok' && count === 0 ? 'empty' : status;
+  const outcome = status === 'failed' ? message : `${count} read. ${message}`;
+  return { isGood: verdict === 'ok', text: `${verdict.padEnd(8)}${subject}: ${outcome}` };
 }
 
-async function examineChain(source: Source, chain: Chain, date: string): Promise<Finding[]> {
+async function examineChain(source: PackedSource, chain: Chain, date: string): Promise<Finding[]> {
   const chainName = CHAIN_NAMES[chain].en;
-  let branchCode = KNOWN_BRANCHES[chain];
-
-  const list = await examine(`${chainName} cinemas`, async () => {
-    const { cinemas, ...reply } = await source.readCinemas(chain);
-    const listed = cinemas.find((cinema) => cinema.branchCode === branchCode) ?? cinemas[0];
-    branchCode = listed?.branchCode ?? branchCode;
-    return { ...reply, records: cinemas };
-  });
-  const day = await examine(`${chainName} showings at ${chain}:${branchCode} on ${date}`, async () => {
-    const { showings, ...reply } = await source.readShowings({ chain, branchCode }, date);
-    return { ...reply, records: showings };
-  });
-  return [list, day];
+  const list = unpack<CinemasReply>(await source.readCinemas(chain));
+  const listed =
+    list.cinemas.find(({ branchCode }) => branchCode === KNOWN_BRANCHES[chain]) ?? list.cinemas[0];
+  const branchCode = listed?.branchCode ?? KNOWN_BRANCHES[chain];
+  const day = unpack<ShowingsReply>(await source.readShowings({ chain, branchCode }, date));
+  return [
+    examine(`${chainName} cinemas`, list, list.cinemas.length),
+    examine(`${chainName} showings at ${chain}:${branchCode} on ${date}`, day, day.showings.length),
+  ];
 }
 
 async function examineChains(): Promise<void> {

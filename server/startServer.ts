@@ -5,7 +5,7 @@ import { listen, type RunningServer } from './http/listen';
 import { createLiveSource, type LiveOptions } from './live/createLiveSource';
 import { logToConsole } from './log';
 import { createSampleSource } from './sample/createSampleSource';
-import type { Source } from './source';
+import { type PackedSource, type Source, toPackedSource } from './source';
 
 export type ServerOptions = LiveOptions & {
   /** Any free port by default. */
@@ -17,9 +17,9 @@ export type ServerOptions = LiveOptions & {
   source?: 'live' | 'sample' | Source;
 };
 
-function createSource({ source = 'live', ...options }: ServerOptions & { now: () => number }): Source {
+function createSource({ source = 'live', ...options }: ServerOptions & { now: () => number }): PackedSource {
   if (source === 'live') return createLiveSource(options);
-  return source === 'sample' ? createSampleSource(options.now) : source;
+  return toPackedSource(source === 'sample' ? createSampleSource(options.now) : source);
 }
 
 export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {

@@ -152,12 +152,16 @@ describe('cinema-schedule-planner', () => {
 describe('the doctor', () => {
   test('passes when every chain gives its cinemas and a day', async () => {
     const { code, output } = await finish('doctor.js');
-    expect(output.match(/^ok .*: 1 read\.$/gm)).toHaveLength(6);
+    expect(output.match(/^ok .*: (20|1) read\.$/gm)).toHaveLength(6);
     expect(code).toBe(0);
   });
 
   test('says what did not work, beside what did', async () => {
-    const answers = { A: answerStatus(403), B: answerWithLateShow, C: answerPlainly };
+    const answers = {
+      A: answerStatus(403),
+      B: answerWithLateShow,
+      C: (request) => answerPlainly({ ...request, date: '2020-01-01' }),
+    };
     const answer = (request, response) => answers[request.chain](request, response);
     const { code, output } = await finish('doctor.js', [], { answer });
     expect(output.match(/^\w+/gm)).toEqual(['failed', 'failed', 'ok', 'ok', 'ok', 'empty']);

@@ -8,9 +8,13 @@ import {
   inventShowingsReply,
 } from '../testing/inventedReplies';
 import { startWithStandIns } from '../testing/standIns';
+import * as released from './releasedApp';
 
 /** 09:00 in Seoul on the invented date. */
 export const MORNING = Date.parse('2027-01-09T00:00Z');
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
 
 export const pick = (records, key) => records.map((record) => record[key]);
 
@@ -30,10 +34,13 @@ export async function get(url, headers = {}) {
   return { http: response.statusCode, headers: response.headers, bytes, text: bytes.toString() };
 }
 
-/** Every reply that a test sees has passed the schema that the app reads it with. */
+/** Every reply that a test sees has passed the schemas that this app and the 1.0.1 app read it with. */
 export function createClient(url) {
   async function getReply(path, schema) {
     const { http, headers, text } = await get(url + path);
+    (schema === cinemasReplySchema ? released.cinemasReplySchema : released.showingsReplySchema).parse(
+      JSON.parse(text),
+    );
     return { http, headers, text, ...schema.parse(JSON.parse(text)) };
   }
   return {
@@ -45,8 +52,15 @@ export function createClient(url) {
   };
 }
 
-export function answerPlainly({ chain, wants }) {
-  return wants === 'cinemas' ? inventCinemasReply(chain) : inventShowingsReply(chain, [{}]);
+/** 7001 to 7020. */
+export const BRANCHES = Array.from({ length: 20 }, (_, index) => String(Number(INVENTED_BRANCH) + index));
+
+export function answerPlainly({ chain, wants, branch, date }) {
+  if (wants === 'showings') return inventShowingsReply(chain, [{ branch, date }]);
+  return inventCinemasReply(
+    chain,
+    BRANCHES.map((branch) => ({ branch })),
+  );
 }
 
 /** The real readers before stand-ins. `showings` and `cinemas` answer those requests. */

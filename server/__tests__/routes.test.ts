@@ -4,6 +4,7 @@ import { cinemasReplySchema, showingsReplySchema } from '@cinema/showtimes';
 import { request } from 'undici';
 
 import { startServer } from '../startServer';
+import { inventCinemasReply } from '../testing/inventedReplies';
 import { closeAfterTest, createClient, get, MORNING, startReaders, waitUntil } from './harness';
 
 const EMPTY_DAY = { status: 'ok', fetchedAt: '2027-01-09T00:00:00.000Z', showings: [] };
@@ -52,7 +53,7 @@ test("the range of dates moves at Seoul's midnight", async () => {
 });
 
 test('spaces, letter case and full-width digits give the same reply from the same read', async () => {
-  const server = await startReaders();
+  const server = await startReaders({ cinemas: () => inventCinemasReply('A', [{ branch: 'P013' }]) });
   const clean = await server.showings('A', { branch: 'P013' });
   const query = new URLSearchParams({ cinemaId: ' a : p０13 ', date: ' 2027-01-09\n' });
   expect((await get(`${server.url}/chains/a/showings?${query}`)).text).toBe(clean.text);

@@ -1,11 +1,11 @@
 import { Hono } from 'hono';
 
 import type { Log } from '../log';
-import type { Source } from '../source';
+import type { PackedSource } from '../source';
 import { createChainRoutes } from './chainRoutes';
 import { createWebRoutes } from './webRoutes';
 
-type AppOptions = { source: Source; now: () => number; log: Log; webRoot: string | undefined };
+type AppOptions = { source: PackedSource; now: () => number; log: Log; webRoot: string | undefined };
 
 export function createApp({ source, now, log, webRoot }: AppOptions): Hono {
   const backend = new Hono()

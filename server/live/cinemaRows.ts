@@ -24,8 +24,12 @@ function stripChainName(name: string, chain: Chain): string {
   return name.replace(new RegExp(`^(${ko}|${en})\\s*`, 'i'), '') || name;
 }
 
-/** In the chain's order, each cinema once. */
-export function toCinemas(rows: readonly CinemaRow[], chain: Chain, cachedAt: string): ListedCinema[] {
+/** By branch code, in the chain's order. */
+export function toCinemas(
+  rows: readonly CinemaRow[],
+  chain: Chain,
+  cachedAt: string,
+): Map<string, ListedCinema> {
   const cinemas = new Map<string, ListedCinema>();
   for (const { branchCode, name, nameEn, region, regionCode } of rows) {
     if (cinemas.has(branchCode)) continue;
@@ -40,5 +44,5 @@ export function toCinemas(rows: readonly CinemaRow[], chain: Chain, cachedAt: st
       cachedAt,
     });
   }
-  return [...cinemas.values()];
+  return cinemas;
 }

@@ -30,7 +30,6 @@ export type Reader = {
   isSuccess: z.ZodType<boolean>;
   cinemas: ListFormat<CinemaRow> & { createRequest: (today: string) => ChainRequest };
   showings: ListFormat<ShowingRow> & {
-    needsRegionCode?: true;
     createRequest: (cinema: Pick<CinemaRow, 'branchCode' | 'regionCode'>, date: string) => ChainRequest;
   };
 };

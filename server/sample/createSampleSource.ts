@@ -10,7 +10,6 @@ function toBranchCode(index: number): string {
   return `${SAMPLE_BRANCH_PREFIX}${index + 1}`;
 }
 
-/** Its replies have no expiry, so no cache keeps them: the real readers may use this address next. */
 export function createSampleSource(now: () => number): Source {
   return {
     async readCinemas(chain) {

@@ -1,10 +1,9 @@
-import { createHash } from 'node:crypto';
-
 import { type Chain, DAY_PASS_CHAIN } from '@cinema/showtimes';
 
 import type { ShowingRow } from '../rows/showingRow';
 import { ADVERT_MINUTES } from '../rows/slots';
 import { type CinemaKey, toCinemaId } from '../source';
+import { createDraw, type Draw } from './draw';
 import { SAMPLE_FILMS } from './films';
 import { SPECIAL_HALLS } from './halls';
 
@@ -14,14 +13,6 @@ const LAST_START = 25 * 60 + 40;
 
 // The cast of the third screen's Korean film visits one showing.
 const EVENT = { name: '무대인사', screen: 3, slot: 4 };
-
-/** A whole number from 0 up to, but not including, `limit`. */
-type Draw = (limit: number) => number;
-
-function createDraw(seed: string): Draw {
-  let count = 0;
-  return (limit) => createHash('sha256').update(`${seed}:${count++}`).digest().readUInt32BE() % limit;
-}
 
 // The kinds come round in turn, so that even the smallest cinema has each of them every day.
 function drawSeatsLeft(turn: number, seatsTotal: number, draw: Draw): number | null {

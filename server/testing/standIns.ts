@@ -6,9 +6,9 @@ import { type Chain, CHAINS } from '@cinema/showtimes';
 import { listen } from '../http/listen';
 import { type ServerOptions, startServer } from '../startServer';
 
-export type SeenRequest = {
-  chain: Chain;
-  wants: 'cinemas' | 'showings';
+export type Asked = { chain: Chain; wants: 'cinemas' | 'showings'; branch: string; date: string };
+
+export type SeenRequest = Asked & {
   method: string | undefined;
   url: string;
   headers: IncomingHttpHeaders;
@@ -21,6 +21,19 @@ type Answer = (request: SeenRequest, response: ServerResponse) => string | Buffe
 export type StandIns = { origins: Record<Chain, string>; close: () => Promise<void> };
 
 const CINEMA_LIST_CALL = /searchRegnList|GetTicketingPageTOBE|onLoad/;
+const BRANCH = /(?:siteNo=|\|\d+\||brchNo1":")(\w+)/;
+const DATE = /(?:scnYmd=|playDate":"|playDe":")(\d{4})-?(\d\d)-?(\d\d)/;
+
+/** What a request asks for, in any chain's terms. */
+export function readRequest(chain: Chain, url: string, body: string): Asked {
+  const request = decodeURIComponent(url + body);
+  return {
+    chain,
+    wants: CINEMA_LIST_CALL.test(request) ? 'cinemas' : 'showings',
+    branch: BRANCH.exec(request)?.[1] ?? '',
+    date: DATE.exec(request)?.slice(1).join('-') ?? '',
+  };
+}
 
 /** A loopback server in place of each chain. */
 export async function startStandIns(answer: Answer): Promise<StandIns> {
@@ -30,8 +43,7 @@ export async function startStandIns(answer: Answer): Promise<StandIns> {
       listen(async (request, response) => {
         const { method, url = '', headers } = request;
         const body = await text(request);
-        const wants = CINEMA_LIST_CALL.test(url + body) ? 'cinemas' : 'showings';
-        const reply = answer({ chain, wants, method, url, headers, body }, response);
+        const reply = answer({ ...readRequest(chain, url, body), method, url, headers, body }, response);
         if (reply === undefined) unanswered.add(response);
         else response.end(reply);
       }),

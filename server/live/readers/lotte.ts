@@ -157,7 +157,6 @@ export const lotte: Reader = {
   },
 
   showings: {
-    needsRegionCode: true,
     createRequest: ({ branchCode, regionCode }, date) =>
       createRequest('GetPlaySequence', {
         playDate: date,

@@ -127,7 +127,6 @@ export const megabox: Reader = {
   },
 
   showings: {
-    needsRegionCode: true,
     createRequest: ({ branchCode, regionCode = '' }, date) =>
       createRequest(date, { brchNo1: branchCode, brchNoListCnt: 1, areaCd1: regionCode, spclbYn1: 'N' }),
     rows: z.object({ movieFormList: field.list }).transform(({ movieFormList }) => movieFormList),
