@@ -1,99 +1,79 @@
+import { listSetsToHold, makeEnding } from './completion';
 import type { Problem } from './problem';
 import { PER_MINUTE_WAITED } from './rank';
-import { findEarliestEnd, findFirstFrom } from './slots';
-import { fillCostTable, type Stage } from './stage';
+import { findReach } from './reach';
+import { fillCostTable, makeCostTable, type Stage, type Tracking } from './stage';
+import { addFilm, assignBits, EVERY_FILM, type FilmSet, NO_FILM } from './tracking';
 
-export type Bounds = { start: Stage | null; places: Uint8Array; size: number };
+export type Bounds = Tracking & {
+  /** The stage of the empty draft. */
+  firstStage: Stage;
 
+  /** The size of all the tables together. */
+  entryCount: number;
+};
+
+/** Makes every stage and fills its table, the longest drafts first. `trackedFilms` opens with the required ones. */
 export function computeBounds(problem: Problem, trackedFilms: readonly number[]): Bounds {
-  const { steps, slots, runs, requiredFilms, shortest, longest, maxFilms, weights, breakMin } = problem;
-  const untracked = trackedFilms.length;
-  const places = new Uint8Array(problem.filmsInDay).fill(untracked);
-  trackedFilms.forEach((film, place) => (places[film] = place));
-  const stages = new Map<number, Stage | null>();
-  const ends = [-Infinity];
-  for (let count = 0; count < longest; count++) ends.push(findEarliestEnd(slots, ends[count]! + breakMin));
-  let size = 0;
+  const { steps, slots, requiredFilms, longest, maxFilms, weights } = problem;
+  const bitOfFilm = assignBits(problem, trackedFilms);
+  const tracking = { bitOfFilm, setsToHold: listSetsToHold(problem, bitOfFilm) };
+  const untrackedBit = trackedFilms.length;
+  const emptyTable = makeCostTable(steps.length);
+  const stages = new Map<FilmSet, Stage>();
 
-  function makeStage(
-    count: number,
-    heldBits: number,
-    untrackedCount: number,
-    requiredLeft: number,
-  ): Stage | null {
-    const canGrow = count < longest;
-    const length = canGrow ? steps.length + 1 : 0;
-    const next: Stage['next'] = new Array(untracked + 1);
+  function linkNextStages(stage: Stage, held: FilmSet, requiredLeft: number): void {
+    const { next, filmCount } = stage;
+    const hasSparePlace = filmCount + requiredLeft < longest;
+    let untrackedLeft = problem.playingCount - filmCount;
+    for (let bit = 0; bit <= untrackedBit; bit++) {
+      const isRequired = bit < requiredFilms.length;
+      const isLeft = bit < untrackedBit ? !(held & (1 << bit)) : untrackedLeft > 0;
+      if (isLeft) untrackedLeft--;
+      next[bit] =
+        isLeft && (isRequired || hasSparePlace)
+          ? reachStage(addFilm(held, bit), filmCount + 1, isRequired ? requiredLeft - 1 : requiredLeft)
+          : null;
+    }
+  }
+
+  function makeStage(held: FilmSet, filmCount: number, requiredLeft: number): Stage {
+    const { from, to } = findReach(problem, trackedFilms, held, filmCount);
+    const canGrow = filmCount < longest && from < to;
+    const { leastIfTaken, leastFrom, nextCheaper } = canGrow ? makeCostTable(steps.length) : emptyTable;
+    const { isFull, lacking } = makeEnding(problem, held, filmCount, requiredLeft);
+    const perStart = filmCount === 0 ? weights.perFirstStart : PER_MINUTE_WAITED;
+    const costOfMissingFilms = (maxFilms - filmCount) * weights.perMissingFilm;
     const stage = {
-      leastIfTaken: new Float64Array(length).fill(Infinity),
-      leastFrom: new Float64Array(length).fill(Infinity),
-      nextCheaper: new Uint16Array(length).fill(length),
-      next,
-      canGrow,
-      canEnd: count >= shortest && requiredLeft === 0,
-      isFull: count === maxFilms,
-      heldBits,
-      untrackedCount,
-      perStart: count === 0 ? weights.perFirstStart : PER_MINUTE_WAITED,
-      costOfMissingFilms: (maxFilms - count) * weights.perMissingFilm,
+      leastIfTaken,
+      leastFrom,
+      nextCheaper,
+      isFull,
+      lacking,
+      next: [],
+      filmCount,
+      perStart,
+      costOfMissingFilms,
     };
     if (!canGrow) return stage;
 
-    let end = ends[count]!;
-    let to = slots.length;
-    for (let place = 0; place < untracked; place++) {
-      const run = runs[trackedFilms[place]!]!;
-      if (heldBits & (1 << place)) {
-        if (run.firstEnd > end) end = run.firstEnd;
-      } else if (place < requiredFilms.length && run.lastIndex < to) to = run.lastIndex + 1;
-    }
-    const from = findFirstFrom(slots, end + breakMin);
-    if (from >= to) {
-      stage.canGrow = false;
-      return stage.canEnd ? stage : null;
-    }
-    for (let place = 0; place < untracked; place++) {
-      const bit = 1 << place;
-      next[place] =
-        heldBits & bit
-          ? null
-          : reachStage(
-              count + 1,
-              heldBits | bit,
-              untrackedCount,
-              place < requiredFilms.length ? requiredLeft - 1 : requiredLeft,
-            );
-    }
-    next[untracked] =
-      untrackedCount < untrackedFilms
-        ? reachStage(count + 1, heldBits, untrackedCount + 1, requiredLeft)
-        : null;
-    if (steps.length > slots.length) {
-      fillCostTable(stage, problem, places, slots.length, steps.length);
-      stage.leastFrom[slots.length] = Infinity;
-    }
-    fillCostTable(stage, problem, places, from, to);
-    size += to - from + 20;
+    linkNextStages(stage, held, requiredLeft);
+    fillCostTable(stage, problem, tracking, from, to);
+    fillCostTable(stage, problem, tracking, slots.length, steps.length);
+
+    // The second steps come after the last ordinary one in the table, but cannot follow it.
+    leastFrom[slots.length] = Infinity;
     return stage;
   }
 
-  function reachStage(
-    count: number,
-    heldBits: number,
-    untrackedCount: number,
-    requiredLeft: number,
-  ): Stage | null {
-    if (count + requiredLeft > longest) return null;
-    const key = count === maxFilms ? count : heldBits * (maxFilms + 1) + count;
+  function reachStage(held: FilmSet, filmCount: number, requiredLeft: number): Stage {
+    // What a full plan holds no longer matters, so they all share a stage.
+    const key = filmCount === maxFilms ? EVERY_FILM : held;
     let stage = stages.get(key);
-    if (stage === undefined)
-      stages.set(key, (stage = makeStage(count, heldBits, untrackedCount, requiredLeft)));
+    if (!stage) stages.set(key, (stage = makeStage(held, filmCount, requiredLeft)));
     return stage;
   }
 
-  const untrackedFilms = runs.filter(
-    ({ film, showingCount }) => showingCount > 0 && places[film] === untracked,
-  ).length;
-  const start = reachStage(0, 0, 0, requiredFilms.length);
-  return { start, places, size };
+  const firstStage = reachStage(NO_FILM, 0, requiredFilms.length);
+  return { ...tracking, firstStage, entryCount: stages.size * steps.length };
 }

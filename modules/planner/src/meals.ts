@@ -8,6 +8,13 @@ export function findMealEnd({ from, to, minutes }: Meal, freeAt: number): number
   return end <= to ? end : Infinity;
 }
 
+/** The search makes time for one meal after another, which is exact only while their windows are apart. */
+export function assertApart(meals: readonly Meal[]): void {
+  if (meals.some(({ from }, index) => index > 0 && from < meals[index - 1]!.to)) {
+    throw new RangeError('Meals must be in order, with their windows apart.');
+  }
+}
+
 /**
  * The free stretch that holds a meal, clipped to its window; null if the films leave no time for it. `gap`
  * counts the films before it, and a gap between two films is preferred.

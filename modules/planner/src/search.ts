@@ -1,45 +1,53 @@
+// The search starts here. Tables say what finishing any plan costs at the least, and a depth-first walk follows
+// them, so it meets the plans best first and stops when it has enough. The terms, in reading order:
+//
+//   rank      A plan's place under the sort, as one integer: the sum of its showings' costs.   rank.ts
+//   step      An allowed showing, linked to the steps that can follow it.                      steps.ts
+//   draft     The first steps of a plan.                                                       draft.ts
+//   complete  Said of a draft that cannot be extended. Only such a draft is a plan. It is
+//             full with `maxFilms` films, and short with fewer.                                completion.ts
+//   tracked   Said of the few films that the tables tell apart. Of any other they hope for
+//             the best: that it is no repeat, and that a short plan which needs it holds it.   tracking.ts
+//   stage     All drafts with the same tracked films and as many others. They share a table.   stage.ts
+//   bound     A draft's cost so far plus the table's. No plan from that draft ranks better.    bounds.ts
+//   dead end  A place where the walk finds that a hope was false.                              walk.ts
 import { computeBounds } from './bounds';
 import type { Problem } from './problem';
-import { drain, makeShortlist } from './shortlist';
+import { MAX_TRACKED } from './tracking';
 import type { Combination } from './types';
 import { walk } from './walk';
 
-export function search(problem: Problem, wanted: number): Combination[] {
-  const tracked = [...problem.requiredFilms];
-  if (wanted > 1)
-    for (const { film, showingCount } of problem.runs) {
-      if (showingCount > problem.slots.length * 0.25 && tracked.length < 6 && !tracked.includes(film))
-        tracked.push(film);
-    }
-  const plans: Combination[] = new Array(wanted);
-  let count = 0;
-  let floor = -Infinity;
-  while (count < wanted && floor < Infinity) {
-    const bounds = computeBounds(problem, tracked);
-    floor = Math.max(floor, bounds.start?.leastFrom[0] ?? Infinity);
-    const allowance = tracked.length < 10 ? 500 + bounds.size : Infinity;
-    const deadEnds = { left: allowance, byFilm: new Uint32Array(problem.filmsInDay) };
-    let width = 4 * 8;
-    while (count < wanted && floor < Infinity) {
-      const shortlist = makeShortlist(wanted - count);
-      const nextFloor = walk(problem, bounds, floor, floor + width, shortlist, deadEnds);
-      if (deadEnds.left < 0) {
-        const most = Math.max(...deadEnds.byFilm);
-        const culprits = problem.runs
-          .map(({ film }) => film)
-          .filter((film) => deadEnds.byFilm[film]! >= most * 0.5)
-          .sort((a, b) => deadEnds.byFilm[b]! - deadEnds.byFilm[a]!);
-        tracked.push(...culprits.slice(0, Math.min(3, 10 - tracked.length)));
-        break;
-      }
-      const gained = drain(shortlist, plans, count) - count;
-      count += gained;
-      floor = nextFloor;
-      width = Math.ceil(
-        width * Math.min(gained < 30 ? 3 : 1.5, Math.max(0.25, (0.5 * (wanted - count)) / gained)),
-      );
-    }
-  }
-  plans.length = count;
-  return plans;
+// A film may cause dead ends until they have cost about what new tables and finding the plans again would.
+// These were measured, and change the speed only.
+const DEAD_ENDS_ALLOWED = { atFirst: 100, perTableEntry: 0.025 };
+const PLANS_PER_ALLOWANCE = 100;
+
+type Attempt = { plans: Combination[] } | { misleadingFilm: number };
+
+function attemptSearch(problem: Problem, trackedFilms: readonly number[], wanted: number): Attempt {
+  const bounds = computeBounds(problem, trackedFilms);
+  const { atFirst, perTableEntry } = DEAD_ENDS_ALLOWED;
+  const allowed = trackedFilms.length < MAX_TRACKED ? atFirst + perTableEntry * bounds.entryCount : Infinity;
+  const deadEnds = new Uint32Array(problem.runs.length);
+  const plans = new Array<Combination>(wanted);
+  let found = 0;
+
+  const stoppedWith = walk<Attempt>(problem, bounds, {
+    onPlan(plan) {
+      plans[found++] = plan;
+      return found < wanted ? null : { plans };
+    },
+    onDeadEnd: (film) =>
+      ++deadEnds[film]! < allowed * (1 + found / PLANS_PER_ALLOWANCE) ? null : { misleadingFilm: film },
+  });
+  plans.length = found;
+  return stoppedWith ?? { plans };
+}
+
+/** The best `wanted` plans, in order. When one film keeps misleading the walk, it is tracked from the start. */
+export function search(problem: Problem, trackedFilms: readonly number[], wanted: number): Combination[] {
+  const attempt = attemptSearch(problem, trackedFilms, wanted);
+  return 'plans' in attempt
+    ? attempt.plans
+    : search(problem, [...trackedFilms, attempt.misleadingFilm], wanted);
 }

@@ -1,61 +1,85 @@
-import { type Holding, mayHoldAll } from './completion';
+import { type Ending, mayBeComplete } from './completion';
 import type { Problem } from './problem';
 import { PER_MINUTE_WAITED } from './rank';
 
-export type Stage = Holding & {
+/** What finishing a draft costs at the least, by the index of its next step. `Infinity` if it cannot be done. */
+type CostTable = {
   leastIfTaken: Float64Array;
+
+  /** The least `leastIfTaken` among the ordinary steps from this one on. */
   leastFrom: Float64Array;
+
+  /**
+   * The first later step with a lower `leastIfTaken`. When a step costs too much, so do all up to that one, and
+   * the walk passes over a day's steps in two or three jumps.
+   */
   nextCheaper: Uint16Array;
-  next: (Stage | null)[];
-  canEnd: boolean;
-  canGrow: boolean;
-  perStart: number;
-  costOfMissingFilms: number;
 };
 
+export type Stage = CostTable &
+  Ending & {
+    /** The stage that one more film leads to, by that film's bit. Null where no plan lies that way. */
+    next: (Stage | null)[];
+    filmCount: number;
+
+    /** The cost of each minute of the next step's start. */
+    perStart: number;
+    costOfMissingFilms: number;
+  };
+
+/** How the tables see the films and the steps, given which films are tracked. */
+export type Tracking = { bitOfFilm: Uint8Array; setsToHold: Int32Array };
+
+export function makeCostTable(stepCount: number): CostTable {
+  return {
+    leastIfTaken: new Float64Array(stepCount).fill(Infinity),
+    leastFrom: new Float64Array(stepCount + 1).fill(Infinity),
+    nextCheaper: new Uint16Array(stepCount).fill(stepCount),
+  };
+}
+
+function findLeastAmong({ leastIfTaken }: CostTable, indexes: readonly number[]): number {
+  let least = Infinity;
+  for (const index of indexes) if (leastIfTaken[index]! < least) least = leastIfTaken[index]!;
+  return least;
+}
+
+/** Fills a stage's table from `to` back to `from`. The tables of its next stages are already filled. */
 export function fillCostTable(
   stage: Stage,
-  { steps, filmsToHold, weights }: Problem,
-  places: Uint8Array,
+  problem: Problem,
+  tracking: Tracking,
   from: number,
   to: number,
 ): void {
   const { next, leastIfTaken, leastFrom, nextCheaper, perStart } = stage;
-  const { perLastEnd } = weights;
-  const none = steps.length;
-  const untracked = next.length - 1;
+  const { steps } = problem;
+  const { perLastEnd } = problem.weights;
+  const { bitOfFilm, setsToHold } = tracking;
   let least = Infinity;
   for (let i = to - 1; i >= from; i--) {
     const step = steps[i]!;
-    const { slot } = step;
-    const after = next[places[slot.film]!];
+    const after = next[bitOfFilm[step.film]!];
     let cost = Infinity;
     if (after) {
-      if (after.canGrow) {
-        cost = after.leastFrom[step.followFrom]!;
-        if (step.beforeMeal.length > 0)
-          for (const index of step.beforeMeal) cost = Math.min(cost, after.leastIfTaken[index]!);
-        cost -= slot.end * PER_MINUTE_WAITED;
-      }
-      if (after.canEnd) {
-        let films;
-        if (after.isFull || ((films = filmsToHold[i]) && mayHoldAll(films, after, places, untracked))) {
-          const asLast = slot.end * perLastEnd + after.costOfMissingFilms;
-          if (asLast < cost) cost = asLast;
-        }
-      }
-      cost += slot.start * perStart;
+      const { end, beforeMeal } = step;
+      let rest = after.leastFrom[step.followFrom]!;
+      if (beforeMeal) rest = Math.min(rest, findLeastAmong(after, beforeMeal));
+      const goingOn = rest - end * PER_MINUTE_WAITED;
+      const ending = mayBeComplete(after, setsToHold[i]!)
+        ? end * perLastEnd + after.costOfMissingFilms
+        : Infinity;
+      cost = step.start * perStart + (ending < goingOn ? ending : goingOn);
+      leastIfTaken[i] = cost;
     }
 
-    let cheaper = none;
     if (cost <= least) {
       least = cost;
     } else {
-      cheaper = i + 1;
+      let cheaper = i + 1;
       while (leastIfTaken[cheaper]! >= cost) cheaper = nextCheaper[cheaper]!;
+      nextCheaper[i] = cheaper;
     }
-    leastIfTaken[i] = cost;
     leastFrom[i] = least;
-    nextCheaper[i] = cheaper;
   }
 }

@@ -1,88 +1,110 @@
+import { makeBacklog, setAside, takeBestRank } from './backlog';
 import type { Bounds } from './bounds';
-import { findFilmToAdd } from './completion';
+import { findFilmToAdd, mayBeComplete } from './completion';
+import { type Draft, holdsFilm, makePlan } from './draft';
 import type { Problem } from './problem';
 import { PER_MINUTE_WAITED } from './rank';
-import { offer, type Shortlist, type Trail } from './shortlist';
-import type { Stage } from './stage';
+import type { Combination } from './types';
 
-export type DeadEnds = { left: number; byFilm: Uint32Array };
+/** Each returns null to go on. Anything else ends the walk, and is what it returns. */
+type Listeners<Stop> = {
+  onPlan: (plan: Combination) => Stop | null;
+  onDeadEnd: (film: number) => Stop | null;
+};
 
-export function walk(
+/**
+ * Meets every plan, best first. It goes depth first into each branch whose bound is the rank in hand, and sets
+ * the others aside until the rank has risen to theirs.
+ */
+export function walk<Stop>(
   problem: Problem,
-  { start, places }: Bounds,
-  floor: number,
-  ceiling: number,
-  shortlist: Shortlist,
-  deadEnds: DeadEnds,
-): number {
-  const { steps, filmsInDay, filmsToHold } = problem;
+  bounds: Bounds,
+  { onPlan, onDeadEnd }: Listeners<Stop>,
+): Stop | null {
+  const { steps, laterFilms } = problem;
   const { perLastEnd } = problem.weights;
-  const stepCount = problem.slots.length;
-  const isInPlan = new Uint8Array(filmsInDay);
-  const { byFilm } = deadEnds;
-  let leastSkipped = Infinity;
+  const { firstStage, bitOfFilm, setsToHold } = bounds;
+  const ordinaryCount = problem.slots.length;
+  const backlog = makeBacklog();
 
-  function extend(stage: Stage, before: Trail | null, spent: number, from: number, to: number): void {
-    const { next, leastIfTaken, nextCheaper, perStart } = stage;
-    for (let i = from; i < to; i++) {
+  function tryRange(draft: Draft, from: number, to: number, rank: number): Stop | null {
+    const { spent } = draft;
+    const { leastIfTaken, nextCheaper } = draft.stage;
+
+    // The steps passed over since `from` are set aside as one branch, under the best of their bounds.
+    let bestPassed = Infinity;
+    for (let i = from; i < to;) {
       const bound = spent + leastIfTaken[i]!;
-      if (bound >= ceiling) {
-        if (bound < leastSkipped) leastSkipped = bound;
-        i = nextCheaper[i]! - 1;
+      if (bound > rank) {
+        bestPassed = bound;
+        i = nextCheaper[i]!;
         continue;
       }
 
-      const step = steps[i]!;
-      const { slot } = step;
-      const { film } = slot;
-      if (isInPlan[film]) {
-        byFilm[film]!++;
-        if (--deadEnds.left < 0) return;
-        continue;
-      }
-
-      const after = next[places[film]!]!;
-      if (after.isFull) {
-        if (bound >= floor) {
-          offer(shortlist, slot, before, bound);
-          if (shortlist.cutoff < ceiling) ceiling = shortlist.cutoff;
-        }
-        continue;
-      }
-      const arrived = spent + slot.start * perStart;
-      isInPlan[film] = 1;
-      const films = after.canEnd && filmsToHold[i];
-      if (films) {
-        const rank = arrived + slot.end * perLastEnd + after.costOfMissingFilms;
-        const filmToAdd = findFilmToAdd(films, isInPlan);
-        if (filmToAdd !== undefined) {
-          if (rank < ceiling && places[filmToAdd] === next.length - 1) {
-            byFilm[filmToAdd]!++;
-            if (--deadEnds.left < 0) return;
-          }
-        } else if (rank >= ceiling) {
-          if (rank < leastSkipped) leastSkipped = rank;
-        } else {
-          if (rank >= floor) {
-            offer(shortlist, slot, before, rank);
-            if (shortlist.cutoff < ceiling) ceiling = shortlist.cutoff;
-          }
-          isInPlan[film] = 0;
-          continue;
-        }
-      }
-      if (after.canGrow) {
-        const trail = { slot, before };
-        const left = arrived - slot.end * PER_MINUTE_WAITED;
-        if (step.beforeMeal.length > 0)
-          for (const index of step.beforeMeal) extend(after, trail, left, index, index + 1);
-        extend(after, trail, left, step.followFrom, stepCount);
-        if (deadEnds.left < 0) return;
-      }
-      isInPlan[film] = 0;
+      if (bestPassed < Infinity) setAside(backlog, draft, from, i, bestPassed);
+      const stop = take(draft, i, rank);
+      if (stop) return stop;
+      from = ++i;
+      bestPassed = Infinity;
     }
+    if (bestPassed < Infinity) setAside(backlog, draft, from, to, bestPassed);
+    return null;
   }
 
-  extend(start!, null, 0, 0, stepCount);
-  return leastSkipped;
+  function tryListed(draft: Draft, indexes: readonly number[], rank: number): Stop | null {
+    let stop = null;
+    for (const index of indexes) stop ??= tryRange(draft, index, index + 1, rank);
+    return stop;
+  }
+
+  function take(draft: Draft, index: number, rank: number): Stop | null {
+    const step = steps[index]!;
+    const { film } = step;
+    if (draft.filmBits & (1 << film) && holdsFilm(draft, film)) return onDeadEnd(film);
+    const stage = draft.stage.next[bitOfFilm[film]!]!;
+    if (stage.isFull) return onPlan(makePlan(draft, step, stage.filmCount));
+
+    let stop = null;
+    const spent = draft.spent + step.start * draft.stage.perStart;
+    if (mayBeComplete(stage, setsToHold[index]!)) {
+      const rankIfLast = spent + step.end * perLastEnd + stage.costOfMissingFilms;
+      const filmToAdd = findFilmToAdd(draft, step, laterFilms[index]!);
+      if (filmToAdd === undefined) {
+        if (rankIfLast === rank) return onPlan(makePlan(draft, step, stage.filmCount));
+
+        // The bound had counted on a repeat to follow, so this plan has to wait for its own rank.
+        setAside(backlog, draft, index, index + 1, rankIfLast);
+        return null;
+      }
+      if (rankIfLast === rank) stop = onDeadEnd(filmToAdd);
+    }
+
+    const longer = {
+      step,
+      before: draft,
+      stage,
+      spent: spent - step.end * PER_MINUTE_WAITED,
+      filmBits: draft.filmBits | (1 << film),
+    };
+    if (step.beforeMeal) stop ??= tryListed(longer, step.beforeMeal, rank);
+    return stop ?? tryRange(longer, step.followFrom, ordinaryCount, rank);
+  }
+
+  const bestRank = firstStage.leastFrom[0]!;
+  if (bestRank < Infinity)
+    setAside(
+      backlog,
+      { step: null, before: null, stage: firstStage, spent: 0, filmBits: 0 },
+      0,
+      ordinaryCount,
+      bestRank,
+    );
+  while (backlog.rankCount > 0) {
+    const rank = takeBestRank(backlog);
+    for (let branch = backlog.branches.get(rank); branch; branch = branch.next) {
+      const stop = tryRange(branch.draft, branch.from, branch.to, rank);
+      if (stop) return stop;
+    }
+  }
+  return null;
 }
