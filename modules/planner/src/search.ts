@@ -17,17 +17,18 @@ import { MAX_TRACKED } from './tracking';
 import type { Combination } from './types';
 import { walk } from './walk';
 
-// A film may cause dead ends until they have cost about what new tables and finding the plans again would.
-// These were measured, and change the speed only.
-const DEAD_ENDS_ALLOWED = { atFirst: 100, perTableEntry: 0.025 };
-const PLANS_PER_ALLOWANCE = 100;
+// What starting again costs, counted in dead ends. These were measured, and change the speed only.
+const RESTART_COST = { fixed: 100, perTableEntry: 0.05, perPlanFound: 1 };
+
+// Added to the plans found, so that a few early dead ends do not look like a high rate.
+const HEAD_START = 150;
 
 type Attempt = { plans: Combination[] } | { misleadingFilm: number };
 
 function attemptSearch(problem: Problem, trackedFilms: readonly number[], wanted: number): Attempt {
   const bounds = computeBounds(problem, trackedFilms);
-  const { atFirst, perTableEntry } = DEAD_ENDS_ALLOWED;
-  const allowed = trackedFilms.length < MAX_TRACKED ? atFirst + perTableEntry * bounds.entryCount : Infinity;
+  const { fixed, perTableEntry, perPlanFound } = RESTART_COST;
+  const tablesCost = trackedFilms.length < MAX_TRACKED ? fixed + perTableEntry * bounds.entryCount : Infinity;
   const deadEnds = new Uint32Array(problem.runs.length);
   const plans = new Array<Combination>(wanted);
   let found = 0;
@@ -37,8 +38,10 @@ function attemptSearch(problem: Problem, trackedFilms: readonly number[], wanted
       plans[found++] = plan;
       return found < wanted ? null : { plans };
     },
-    onDeadEnd: (film) =>
-      ++deadEnds[film]! < allowed * (1 + found / PLANS_PER_ALLOWANCE) ? null : { misleadingFilm: film },
+    onDeadEnd(film) {
+      const stillToCome = (++deadEnds[film]! / (found + HEAD_START)) * (wanted - found);
+      return stillToCome < tablesCost + perPlanFound * found ? null : { misleadingFilm: film };
+    },
   });
   plans.length = found;
   return stoppedWith ?? { plans };
