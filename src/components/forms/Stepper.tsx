@@ -19,7 +19,7 @@ export function Stepper({ value, choices, text, labels, onChange }: StepperProps
   const more = choices.find((choice) => choice > value);
 
   return (
-    <View role="group" aria-label={labels.group} className="flex-row items-center justify-between">
+    <View role="group" aria-label={labels.group} className="max-w-full flex-row items-center justify-between">
       <View className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
       <GlyphButton
         isRepeatable
@@ -29,7 +29,7 @@ export function Stepper({ value, choices, text, labels, onChange }: StepperProps
         disabled={less === undefined}
         onPress={() => onChange(less!)}
       />
-      <AppText variant="value" aria-live="polite" className="-mx-1 min-w-[3.25rem] py-1 text-center">
+      <AppText variant="value" aria-live="polite" className="-mx-1 min-w-[3.25rem] shrink py-1 text-center">
         {text}
       </AppText>
       <GlyphButton
