@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import type { Results } from '@/atoms/planning/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans/planKey';
 
@@ -38,8 +39,9 @@ export function PlanList({
   toolbar,
   onOpen,
 }: PlanListProps): ReactElement {
-  const { isLoading, failure } = useAtomValue(dayLoadAtom);
+  const { failure } = useAtomValue(dayLoadAtom);
   const loadDay = useSetAtom(loadDayAtom);
+  const pull = usePullToRefresh(() => loadDay('refresh'));
   const list = useRef<FlashListRef<Combination>>(null);
 
   // Tuning goes back to the best plan, and a failure to its notice; the clock leaves the scroll alone.
@@ -77,8 +79,7 @@ export function PlanList({
       contentContainerStyle={{ paddingHorizontal: margin }}
       {...LIST_PROPS}
       maxItemsInRecyclePool={SPARE_CARDS}
-      refreshing={isLoading && results !== null}
-      onRefresh={() => loadDay('refresh')}
+      {...pull}
     />
   );
 }
