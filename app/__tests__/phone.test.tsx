@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, RefreshControl } from 'react-native';
 import { PanGestureHandler } from 'react-native-gesture-handler';
 
-import { openApp, plan } from '../../testing/deviceApp';
+import { findCard, openApp, openTab, plan, press } from '../../testing/deviceApp';
+import { showing } from '../../testing/timetables';
 import { tap } from '../../testing/touches';
 
 jest.mock('react-native-reanimated', () => ({
@@ -10,6 +11,8 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: () => true,
 }));
+
+const DAY = [showing('X', '10:00-12:00'), showing('Y', '12:20-14:00'), showing('Z', '14:20-16:00')];
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
@@ -43,4 +46,30 @@ test('a tab does not take the second tap on a sheet’s button', async () => {
   expect(screen.queryByText('Save plans from results.')).toBeNull();
   tap(screen.getByLabelText('Archive'));
   expect(await screen.findByText('Save plans from results.')).toBeOnTheScreen();
+});
+
+test('a changed number of plans is announced', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  openApp(DAY);
+  await plan();
+  await press('2', 'radio');
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^3 plans/));
+});
+
+test('the spinner shows only for a pull, and stops when its screen is left', async () => {
+  const getSpinner = () => screen.UNSAFE_getByType(RefreshControl).props;
+  const backend = openApp(DAY);
+  await plan();
+  await findCard('Z');
+  backend.before = () => new Promise((resolve) => setTimeout(resolve, 5000));
+
+  await press('Refresh');
+  expect(getSpinner().refreshing).toBe(false);
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+
+  backend.requests.length = 0;
+  await act(async () => void getSpinner().onRefresh());
+  expect([getSpinner().refreshing, backend.requests.length]).toEqual([true, 1]);
+  await openTab('Archive');
+  expect(getSpinner().refreshing).toBe(false);
 });

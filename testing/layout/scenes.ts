@@ -1,8 +1,8 @@
 // Each scene taps its way from a fresh install to one state of the app, and ends by waiting for it.
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
 import { openTab, press } from '../deviceApp';
-import { CINEMAS } from './longDay';
+import { CINEMAS, SHOWINGS } from './longDay';
 import { archive, home, open, pin, results, search, see, steer } from './steps';
 
 export const SCENES = {
@@ -65,6 +65,11 @@ export const SCENES = {
     await open((await results(app))[0]);
     await see(app.t('sharing.copyText'));
   },
+  async 'Changing a film'(app) {
+    await open((await results(app))[0]);
+    await userEvent.press((await screen.findAllByTestId('schedule-stop')).at(-1));
+    await see(app.t('changing.otherTimes'));
+  },
   async 'Archive, empty'({ t }) {
     await openTab(t('tabs.archive'));
     await see(t('archive.empty'));
@@ -73,6 +78,13 @@ export const SCENES = {
   async 'Saved plan'(app) {
     await open((await archive(app))[0]);
     await see(app.t('sharing.copyText'));
+  },
+  async 'Saved plan, checked'(app) {
+    await open((await archive(app))[0]);
+    app.backend.showings = SHOWINGS.slice(5).map((showing) => ({ ...showing, seatsLeft: 0, soldOut: true }));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await press(app.t('checking.checkNow'));
+    await see(app.t('checking.changes.gone'));
   },
   async Compare(app) {
     for (const row of await archive(app)) await userEvent.press(within(row).getByRole('checkbox'));
