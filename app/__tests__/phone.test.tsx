@@ -53,14 +53,14 @@ test('a changed number of plans is announced', async () => {
   openApp(DAY);
   await plan();
   await press('2', 'radio');
-  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^3 plans/));
+  expect(announce).toHaveBeenLastCalledWith('2 plans.');
 });
 
 test('the spinner shows only for a pull, and stops when its screen is left', async () => {
   const getSpinner = () => screen.UNSAFE_getByType(RefreshControl).props;
   const backend = openApp(DAY);
   await plan();
-  await findCard('Z');
+  await findCard('X.*Y.*Z');
   backend.before = () => new Promise((resolve) => setTimeout(resolve, 5000));
 
   await press('Refresh');

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
 import type { Replacement } from '@/utils/plans/replacements';
 import { formatSpan, toSpan } from '@/utils/plans/spans';
@@ -22,7 +22,7 @@ export function ReplacementRow({
   onPress,
 }: ReplacementRowProps): ReactElement {
   const wording = useWording();
-  const textScale = useTextScale();
+  const basis = useTextBasis(TEXT_WIDTH);
 
   const span = formatSpan(toSpan(showing));
   const trend = extraWaitMin > 0 ? 'more' : extraWaitMin < 0 ? 'less' : 'same';
@@ -40,10 +40,7 @@ export function ReplacementRow({
       className="flex-row flex-wrap items-center justify-end gap-x-2 px-4 py-2.5"
       onPress={onPress}
     >
-      <View
-        className="max-w-full grow flex-row flex-wrap items-center gap-x-2"
-        style={{ flexBasis: TEXT_WIDTH * textScale }}
-      >
+      <View className="max-w-full grow flex-row flex-wrap items-center gap-x-2" style={basis}>
         {isSameFilm ? (
           <AppText variant="figure" tone="accent" className="w-full">
             {span}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { todayAtom } from '@/atoms/clock';
 import { loadCinemaDayAtom } from '@/atoms/snapshots/dayLoads';
 import { useDayLoad } from '@/hooks/useDayLoad';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
 import type { CinemaDay } from '@/lib/models';
 import { findVerdict, type PlanCheck } from '@/utils/plans/checkSavedPlan';
@@ -21,7 +21,7 @@ type CheckBannerProps = { day: CinemaDay; check: PlanCheck };
 
 export function CheckBanner({ day, check }: CheckBannerProps): ReactElement {
   const { t, instant } = useWording();
-  const textScale = useTextScale();
+  const basis = useTextBasis(TEXT_WIDTH);
   const today = useAtomValue(todayAtom);
   const { isLoading } = useDayLoad(day);
   const loadDay = useSetAtom(loadCinemaDayAtom);
@@ -33,7 +33,7 @@ export function CheckBanner({ day, check }: CheckBannerProps): ReactElement {
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-3 rounded-group border bg-card px-3.5 ${count > 0 ? 'border-warning' : 'border-card'}`}
     >
-      <View className="max-w-full grow py-2.5" style={{ flexBasis: TEXT_WIDTH * textScale }}>
+      <View className="max-w-full grow py-2.5" style={basis}>
         <LiveText variant="control" tone={count > 0 ? 'warning' : 'label'} className="font-semibold">
           {count > 0 ? t('checking.changed', { count }) : t(`checking.verdicts.${findVerdict(check)}`)}
         </LiveText>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { moveFavouriteAtom, toggleFavouriteAtom } from '@/atoms/cinemas/favourites';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
 
 import { GlyphButton } from '../buttons/GlyphButton';
@@ -14,7 +14,7 @@ type MyCinemaRowProps = { cinema: Cinema; isFirst: boolean; isLast: boolean };
 
 export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): ReactElement {
   const wording = useWording();
-  const textScale = useTextScale();
+  const basis = useTextBasis(112);
   const moveFavourite = useSetAtom(moveFavouriteAtom);
   const toggleFavourite = useSetAtom(toggleFavouriteAtom);
 
@@ -23,7 +23,7 @@ export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): Reac
 
   return (
     <View className="min-h-row flex-row flex-wrap content-center items-center justify-end pl-4 pr-1">
-      <View className="max-w-full grow py-2" style={{ flexBasis: 112 * textScale }}>
+      <View className="max-w-full grow py-2" style={basis}>
         <CinemaName cinema={cinema} />
       </View>
       <View className="flex-row">

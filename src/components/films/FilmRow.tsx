@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FilmDraft } from '@/hooks/useFilmDraft';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import type { FilmOfDay } from '@/utils/snapshots/films';
@@ -31,7 +31,7 @@ type FilmRowProps = {
 export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps): ReactElement {
   const { t, title } = useWording();
   const { isWide } = useWindowShape();
-  const textScale = useTextScale();
+  const basis = useTextBasis(SUMMARY_WIDTH);
 
   const canUnfold = film.showings.length > 0 || findForFilm(draft.tuning.versions, film) !== undefined;
   const summary = (
@@ -39,7 +39,7 @@ export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps):
   );
   const head = {
     className: 'max-w-full grow-[9] flex-row items-center gap-2 pt-1',
-    style: { flexBasis: SUMMARY_WIDTH * textScale },
+    style: basis,
   };
 
   return (

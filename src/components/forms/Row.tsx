@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useId } from 'react';
 import { View } from 'react-native';
 
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 
 import { Tappable } from '../buttons/Tappable';
 import { AppText } from '../text/AppText';
@@ -20,14 +20,14 @@ type RowProps = Pick<ComponentProps<typeof Tappable>, 'role' | 'aria-checked' | 
 };
 
 export function Row({ label, note, tone, children, onPress, ...props }: RowProps): ReactElement {
-  const textScale = useTextScale();
+  const basis = useTextBasis(LABEL_WIDTH);
   const noteId = useId();
 
   // A phone reads the hint, and a browser the description.
   const described = note && { 'aria-label': label, accessibilityHint: note, 'aria-describedby': noteId };
   const content = (
     <>
-      <View className="max-w-full grow py-2" style={{ flexBasis: LABEL_WIDTH * textScale }}>
+      <View className="max-w-full grow py-2" style={basis}>
         <AppText tone={tone}>{label}</AppText>
         {note && (
           <AppText id={noteId} variant="note" tone="secondary">

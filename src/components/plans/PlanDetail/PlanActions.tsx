@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { addPlanToCalendarAtom, type CalendarProblem, type Repeats } from '@/atoms/archive/calendar';
 import { toastAtom } from '@/atoms/toast';
 import { useSaveAction } from '@/hooks/useSaveAction';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
 import type { Plan } from '@/lib/models';
 import { copyText } from '@/services/clipboard';
@@ -23,7 +23,7 @@ type PlanActionsProps = { plan: Plan; onDelete?: () => void };
 
 export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement {
   const wording = useWording();
-  const textScale = useTextScale();
+  const basis = useTextBasis(PAIR_WIDTH);
   const saving = useSaveAction(plan);
   const addToCalendar = useSetAtom(addPlanToCalendarAtom);
   const showToast = useSetAtom(toastAtom);
@@ -31,7 +31,7 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
   const [problem, setProblem] = useState<CalendarProblem | null>(null);
 
   const { t } = wording;
-  const pair = { className: 'max-w-full grow flex-row gap-2', style: { flexBasis: PAIR_WIDTH * textScale } };
+  const pair = { className: 'max-w-full grow flex-row gap-2', style: basis };
 
   async function handleCopy(): Promise<void> {
     showToast({
