@@ -57,7 +57,7 @@ test('a saved plan sells out, is checked and is planned anew around the rest', a
   await app.tab('Archive').click();
   await page.getByTestId('archive-row').click();
   await app.button('Check now').click();
-  await expect(page.getByTestId('schedule-stop').filter({ visible: true })).toHaveText([
+  await expect(page.getByTestId('plan-detail').last().getByTestId('schedule-stop')).toHaveText([
     /Unchanged/,
     /Sold out now/,
     /Unchanged/,

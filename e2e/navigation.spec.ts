@@ -39,6 +39,8 @@ test('a sheet takes the focus, keeps it from the tabs, and gives it back on Esca
 }) => {
   await app.open();
   await app.button('Search cinemas').press('Enter');
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await page.keyboard.press('Shift+Tab');
   await expect(app.button('Close')).toBeFocused();
   await page.keyboard.press('Shift+Tab');
   await expect(page.locator('[role=tab]:focus')).toHaveCount(0);
