@@ -1,12 +1,13 @@
 import { isSampleCinema } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { cinemaAtom, plannerStateAtom, stripDateAtom } from '@/atoms/planning/plannerState';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { CinemaChips } from '@/components/cinemas/CinemaChips';
+import { Box } from '@/components/elements/Box';
 import { StorageProblems } from '@/components/feedback/StorageProblems';
 import { DateStrip } from '@/components/home/DateStrip';
 import { OptionsGroup } from '@/components/home/OptionsGroup';
@@ -58,9 +59,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         <TimeRangeGroup />
         <OptionsGroup onOpenDetails={() => navigation.navigate('Details')} />
       </ScrollView>
-      <View className="px-4 pb-3 pt-2">
+      <Box className="px-4 pb-3 pt-2">
         <PillButton isPrimary label={t('home.plan')} disabled={!cinema} onPress={handlePlan} />
-      </View>
+      </Box>
     </Page>
   );
 }

@@ -1,12 +1,13 @@
 import { type Chain, CHAINS, type Cinema } from '@cinema/showtimes';
 import { useSetAtom } from 'jotai';
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, type TextInput, View } from 'react-native';
+import { ScrollView, type TextInput } from 'react-native';
 
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { Chip } from '@/components/buttons/Chip';
 import { CinemaList } from '@/components/cinemas/CinemaList';
 import { SearchField } from '@/components/cinemas/SearchField';
+import { Box } from '@/components/elements/Box';
 import { Sheet } from '@/components/layout/Sheet';
 import { useCinemaLoading } from '@/hooks/useCinemaLoading';
 import { useWording } from '@/hooks/useWording';
@@ -30,16 +31,16 @@ export function CinemaSearchSheet({ navigation }: ScreenProps<'CinemaSearch'>): 
 
   return (
     <Sheet title={t('search.title')} subtitle={t('search.starHint')} firstFocus={field}>
-      <View className="px-4 pb-1 pt-2">
+      <Box className="px-4 pb-1 pt-2">
         <SearchField ref={field} label={t('search.field')} onSearch={setText} />
-      </View>
+      </Box>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         className="shrink-0 grow-0"
       >
-        <View role="radiogroup" aria-label={t('search.chain')} className="flex-row gap-2 px-4">
+        <Box role="radiogroup" aria-label={t('search.chain')} className="flex-row gap-2 px-4">
           {[null, ...CHAINS].map((option) => (
             <Chip
               key={option}
@@ -49,7 +50,7 @@ export function CinemaSearchSheet({ navigation }: ScreenProps<'CinemaSearch'>): 
               onPress={() => setChain(option)}
             />
           ))}
-        </View>
+        </Box>
       </ScrollView>
       <CinemaList text={text} chain={chain} onSelect={handleSelect} />
     </Sheet>

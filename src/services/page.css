@@ -4,6 +4,7 @@
 
 /* Korean breaks between words; a word that is wider than its line still breaks. */
 body {
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
   word-break: keep-all;
 }
 

@@ -43,7 +43,7 @@ export type Wording = {
   /** The number of films, and the waiting. */
   totals: (plan: Plan) => string[];
   summary: (plan: Plan) => string;
-  date: (date: string, style: 'long' | 'short' | 'full') => string;
+  date: (date: string, style: 'long' | 'short' | 'full' | 'weekday' | 'shortWeekday') => string;
 
   /** Seoul time, with its date unless that is `today`. */
   instant: (instant: string, today?: string) => string;
@@ -71,6 +71,9 @@ export function createWording(t: TFunction, language: Language): Wording {
   const describeMeal = memoize((kind: MealKind) => t(`plan.meals.${kind}`));
   const describeScreen = memoize((number: string) => t('plan.screen', { number }));
   const describeSeats = memoize((count: number) => t('plan.seats', { count }));
+  const listNames = memoize((kind: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays') =>
+    t(`dates.${kind}`).split(' '),
+  );
 
   const wording: Wording = {
     t,
@@ -110,10 +113,10 @@ export function createWording(t: TFunction, language: Language): Wording {
       return t(`dates.${style}`, {
         year,
         day,
-        month: t('dates.months', { returnObjects: true })[month - 1],
-        shortMonth: t('dates.shortMonths', { returnObjects: true })[month - 1],
-        weekday: t('dates.weekdays', { returnObjects: true })[weekday - 1],
-        shortWeekday: t('dates.shortWeekdays', { returnObjects: true })[weekday - 1],
+        month: listNames('months')[month - 1],
+        shortMonth: listNames('shortMonths')[month - 1],
+        weekday: listNames('weekdays')[weekday - 1],
+        shortWeekday: listNames('shortWeekdays')[weekday - 1],
       });
     },
     instant(instant, today) {

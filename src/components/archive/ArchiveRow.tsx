@@ -1,6 +1,5 @@
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { deletePlanAtom } from '@/atoms/archive/savedPlans';
 import { useWording } from '@/hooks/useWording';
@@ -12,6 +11,7 @@ import { GlyphButton } from '../buttons/GlyphButton';
 import { Tappable } from '../buttons/Tappable';
 import { ChangedMark } from '../checking/ChangedMark';
 import { CinemaName } from '../cinemas/CinemaName';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -43,7 +43,7 @@ export function ArchiveRow({
 
   return (
     <SwipeToDelete onDelete={() => deletePlan(plan)}>
-      <View testID="archive-row" className="flex-row bg-card pl-1">
+      <Box testID="archive-row" className="flex-row bg-card pl-1">
         <GlyphButton
           role="checkbox"
           aria-checked={isTicked}
@@ -61,14 +61,14 @@ export function ArchiveRow({
           onPress={onOpen}
         >
           <CinemaName cinema={plan.cinema} tone={tone} />
-          <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Box className="flex-row flex-wrap items-baseline gap-x-2">
             <AppText variant="value" tone={isPast ? 'secondary' : 'accent'}>
               {formatSpan(toPlanSpan(plan), ' – ')}
             </AppText>
             <AppText variant="note" tone="secondary" className="shrink">
               {wording.summary(plan)}
             </AppText>
-          </View>
+          </Box>
           {films.map(([film, hall]) => (
             <AppText key={film} variant="note" tone={tone}>
               {film}
@@ -77,7 +77,7 @@ export function ArchiveRow({
           ))}
           <ChangedMark plan={plan} />
         </Tappable>
-      </View>
+      </Box>
     </SwipeToDelete>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
@@ -7,6 +6,7 @@ import { COMPARE_RANGE } from '@/lib/limits';
 
 import { PillButton } from '../buttons/PillButton';
 import { RoundButton } from '../buttons/RoundButton';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 type CompareBarProps = { ticks: number; className: string; onCompare: () => void; onClear: () => void };
@@ -16,7 +16,7 @@ export function CompareBar({ ticks, className, onCompare, onClear }: CompareBarP
   const { hasLargeText } = useWindowShape();
 
   return (
-    <View className={`min-h-12 flex-row items-center gap-2 ${className}`}>
+    <Box className={`min-h-12 flex-row items-center gap-2 ${className}`}>
       {ticks >= COMPARE_RANGE.min ? (
         <PillButton
           isPrimary={!hasLargeText}
@@ -30,6 +30,6 @@ export function CompareBar({ ticks, className, onCompare, onClear }: CompareBarP
         </AppText>
       )}
       {ticks > 0 && <RoundButton glyph="close" label={t('archive.clearTicks')} onPress={onClear} />}
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -44,21 +45,22 @@ export function CompareColumn({
       aria-label={createPlanSentence(plan, wording) + difference}
       className="flex-1"
       style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onPress={onOpen}
     >
-      <Svg width={width} height={height} pointerEvents="none">
-        {stops.map(({ showing, start, end, color }) => {
-          const bar = { y: scale(start), height: scale(end) - scale(start) };
-          return (
-            <G key={showing.id} fill={color}>
-              <Rect {...bar} width={width} rx={6} fill={palette.card} />
-              <Rect {...bar} width={width} rx={6} opacity={0.22} />
-              <Rect {...bar} width={4} rx={2} />
-            </G>
-          );
-        })}
-      </Svg>
+      <View pointerEvents="none" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <Svg width={width} height={height}>
+          {stops.map(({ showing, start, end, color }) => {
+            const bar = { y: scale(start), height: scale(end) - scale(start) };
+            return (
+              <G key={showing.id} fill={color}>
+                <Rect {...bar} width={width} rx={6} fill={palette.card} />
+                <Rect {...bar} width={width} rx={6} opacity={0.22} />
+                <Rect {...bar} width={4} rx={2} />
+              </G>
+            );
+          })}
+        </Svg>
+      </View>
       {stops.map((stop) => (
         <CompareLabel
           key={stop.showing.id}

@@ -10,6 +10,7 @@ import { createTimeScale } from '@/utils/archive/timeScale';
 import { toSpan } from '@/utils/plans/spans';
 import { createAxis, listTicks } from '@/utils/plans/timeAxis';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { CompareColumn } from './CompareColumn';
 import { CompareHeader } from './CompareHeader';
@@ -38,11 +39,11 @@ export function Comparison({ plans, onOpen }: ComparisonProps): ReactElement {
   }
 
   const headers = (
-    <View className="flex-row gap-1 py-2" style={columns}>
+    <Box className="flex-row gap-1 py-2" style={columns}>
       {plans.map((plan) => (
         <CompareHeader key={plan.id} plan={plan} onOpen={() => onOpen(plan.id)} />
       ))}
-    </View>
+    </Box>
   );
 
   // Large text makes the columns wider than the screen; they then scroll sideways together.
@@ -52,11 +53,11 @@ export function Comparison({ plans, onOpen }: ComparisonProps): ReactElement {
       contentContainerClassName="w-full px-2"
       contentContainerStyle={{ minWidth: (HOURS_WIDTH + MIN_COLUMN_WIDTH * plans.length) * textScale + 24 }}
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         {!isShort && headers}
         <ScrollView testID="compare-columns" contentContainerClassName="pb-8 pt-1">
           {isShort && headers}
-          <View>
+          <Box>
             {listTicks(axis, 1).map((tick) => (
               <View
                 key={tick}
@@ -69,7 +70,7 @@ export function Comparison({ plans, onOpen }: ComparisonProps): ReactElement {
                 </AppText>
               </View>
             ))}
-            <View className="flex-row gap-1" style={columns}>
+            <Box className="flex-row gap-1" style={columns}>
               {matchColors(plans).map((plan) => (
                 <CompareColumn
                   key={plan.id}
@@ -81,10 +82,10 @@ export function Comparison({ plans, onOpen }: ComparisonProps): ReactElement {
                   onOpen={() => onOpen(plan.id)}
                 />
               ))}
-            </View>
-          </View>
+            </Box>
+          </Box>
         </ScrollView>
-      </View>
+      </Box>
     </ScrollView>
   );
 }

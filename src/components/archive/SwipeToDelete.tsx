@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Box } from '../elements/Box';
 import { Glyph } from '../text/Glyph';
 
 const START_DISTANCE = 10;
@@ -44,9 +45,9 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false}>
         {isSwiping && (
-          <View className="absolute inset-0 items-end justify-center bg-warning pr-6">
+          <Box className="absolute inset-0 items-end justify-center bg-warning pr-6">
             <Glyph name="trash" size={22} tone="inverse" />
-          </View>
+          </Box>
         )}
         <Animated.View pointerEvents={isSwiping ? 'none' : 'auto'} style={slide}>
           {children}

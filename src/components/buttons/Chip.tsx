@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { Tappable } from './Tappable';
 
@@ -32,7 +32,7 @@ export function Chip({
       className={`justify-center py-1 ${className}`}
       {...props}
     >
-      <View
+      <Box
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-[20px] border px-2.5 py-1 ${look}`}
       >
         {leading}
@@ -45,7 +45,7 @@ export function Chip({
           {label}
         </AppText>
         {trailing}
-      </View>
+      </Box>
     </Tappable>
   );
 }

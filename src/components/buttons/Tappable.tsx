@@ -1,12 +1,9 @@
-import type { ReactElement, Ref } from 'react';
-import { Pressable, type PressableProps, type View } from 'react-native';
+import type { ReactElement } from 'react';
 
+import { PlainButton, type PlainButtonProps } from '../elements/PlainButton';
 import { acceptPress } from './presses';
-import { pressOnSpace } from './pressOnSpace';
 
-type TappableProps = Omit<PressableProps, 'onPress'> & {
-  ref?: Ref<View>;
-
+type TappableProps = Omit<PlainButtonProps, 'onPress'> & {
   /** Takes both taps of a double tap, as switches and checkboxes do. */
   isRepeatable?: boolean;
   onPress: () => void;
@@ -24,11 +21,10 @@ export function Tappable({
   const meaning = { label: props['aria-label'], isRepeatable: isRepeatable ?? isToggle };
 
   return (
-    <Pressable
+    <PlainButton
       role={role}
       className={`min-h-11 min-w-11 active:opacity-60 ${props.disabled ? 'opacity-40' : ''} ${className}`}
       onPress={(event) => acceptPress(event, meaning) && onPress()}
-      {...pressOnSpace(role, onPress)}
       {...props}
     />
   );

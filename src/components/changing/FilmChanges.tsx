@@ -1,7 +1,6 @@
 import type { Showing } from '@cinema/showtimes';
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { changePlanAtom } from '@/atoms/planning/chosenPlan';
 import { searchDayAtom } from '@/atoms/planning/searchDay';
@@ -13,6 +12,7 @@ import { listReplacements } from '@/utils/plans/replacements';
 import { togglePin } from '@/utils/tuning/choiceEdits';
 import { withoutFilms } from '@/utils/tuning/filmChoices';
 
+import { Box } from '../elements/Box';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
 import { ReplacementList } from './ReplacementList';
@@ -47,7 +47,7 @@ export function FilmChanges({ plan, showing, canPin, onDone }: FilmChangesProps)
       emptyMessage={t(day?.isWhole ? 'changing.nothingFits' : 'changing.nothingReadFits')}
       onChoose={(chosen) => handleChange([...staying, chosen])}
     >
-      <View className="pt-2">
+      <Box className="pt-2">
         <Group note={replacements.length > 0 ? t('changing.figureNote') : undefined}>
           {canPin && (
             <Row tone="accent" label={t(isPinned ? 'changing.unpin' : 'changing.pin')} onPress={handlePin} />
@@ -56,7 +56,7 @@ export function FilmChanges({ plan, showing, canPin, onDone }: FilmChangesProps)
             <Row tone="accent" label={t('changing.leaveOut')} onPress={() => handleChange(staying)} />
           )}
         </Group>
-      </View>
+      </Box>
     </ReplacementList>
   );
 }

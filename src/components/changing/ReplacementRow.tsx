@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
@@ -8,6 +7,7 @@ import { formatSpan, toSpan } from '@/utils/plans/spans';
 import { joinFacts } from '@/utils/wording';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { SeatsLabel } from '../plans/SeatsLabel';
 import { AppText } from '../text/AppText';
 
@@ -40,7 +40,7 @@ export function ReplacementRow({
       className="flex-row flex-wrap items-center justify-end gap-x-2 px-4 py-2.5"
       onPress={onPress}
     >
-      <View className="max-w-full grow flex-row flex-wrap items-center gap-x-2" style={basis}>
+      <Box className="max-w-full grow flex-row flex-wrap items-center gap-x-2" style={basis}>
         {isSameFilm ? (
           <AppText variant="figure" tone="accent" className="w-full">
             {span}
@@ -55,7 +55,7 @@ export function ReplacementRow({
           {wording.hall(showing)}
         </AppText>
         <SeatsLabel showing={showing} wording={wording} />
-      </View>
+      </Box>
       <AppText variant="note" tone="secondary">
         {SIGNS[trend] + time}
       </AppText>

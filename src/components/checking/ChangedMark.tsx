@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { usePlanCheck } from '@/hooks/usePlanCheck';
 import { useWording } from '@/hooks/useWording';
 import type { SavedPlan } from '@/lib/models';
 import { countChanged } from '@/utils/plans/checkShowings';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { Glyph } from '../text/Glyph';
 
@@ -17,11 +17,11 @@ export function ChangedMark({ plan }: ChangedMarkProps): ReactElement | null {
   if (count === 0) return null;
 
   return (
-    <View className="flex-row items-center gap-1">
+    <Box className="flex-row items-center gap-1">
       <Glyph name="alert-circle" size={16} tone="warning" />
       <AppText variant="note" tone="warning" className="flex-1 font-semibold">
         {t('checking.changed', { count })}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { todayAtom } from '@/atoms/clock';
 import { loadCinemaDayAtom } from '@/atoms/snapshots/dayLoads';
@@ -12,6 +11,7 @@ import { findVerdict, type PlanCheck } from '@/utils/plans/checkSavedPlan';
 import { countChanged, hasOverlap } from '@/utils/plans/checkShowings';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { LiveText } from '../text/LiveText';
 
@@ -30,10 +30,10 @@ export function CheckBanner({ day, check }: CheckBannerProps): ReactElement {
   const count = countChanged(checks);
 
   return (
-    <View
+    <Box
       className={`flex-row flex-wrap items-center justify-end gap-x-3 rounded-group border bg-card px-3.5 ${count > 0 ? 'border-warning' : 'border-card'}`}
     >
-      <View className="max-w-full grow py-2.5" style={basis}>
+      <Box className="max-w-full grow py-2.5" style={basis}>
         <LiveText variant="control" tone={count > 0 ? 'warning' : 'label'} className="font-semibold">
           {count > 0 ? t('checking.changed', { count }) : t(`checking.verdicts.${findVerdict(check)}`)}
         </LiveText>
@@ -43,12 +43,12 @@ export function CheckBanner({ day, check }: CheckBannerProps): ReactElement {
             {t('checking.checkedAt', { time: instant(checkedAt, today) })}
           </AppText>
         )}
-      </View>
+      </Box>
       <Tappable aria-busy={isLoading} className="justify-center" onPress={() => loadDay(day, 'refresh')}>
         <AppText variant="control" tone={isLoading ? 'secondary' : 'accent'} className="font-semibold">
           {t(isLoading ? 'checking.loading' : 'checking.checkNow')}
         </AppText>
       </Tappable>
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import type { Chain } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import { CHAIN_COLORS } from '@/lib/theme';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 type ChainBadgeProps = { chain: Chain };
@@ -13,10 +13,10 @@ export function ChainBadge({ chain }: ChainBadgeProps): ReactElement {
   const { t } = useWording();
 
   return (
-    <View className="rounded-badge px-1.5" style={{ backgroundColor: CHAIN_COLORS[chain] }}>
+    <Box className="rounded-badge px-1.5" style={{ backgroundColor: CHAIN_COLORS[chain] }}>
       <AppText variant="badge" tone="white">
         {t(`chainBadges.${chain}`)}
       </AppText>
-    </View>
+    </Box>
   );
 }

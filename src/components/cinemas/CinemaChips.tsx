@@ -8,6 +8,7 @@ import { useWording } from '@/hooks/useWording';
 import { MARGIN } from '@/lib/layout';
 
 import { Chip } from '../buttons/Chip';
+import { Box } from '../elements/Box';
 import { ChainBadge } from './ChainBadge';
 
 // How much of the row shows before the current chip.
@@ -32,25 +33,28 @@ export function CinemaChips(): ReactElement | null {
 
   return (
     <ScrollView ref={row} horizontal showsHorizontalScrollIndicator={false} className="-mx-4 -my-1 grow-0">
-      <View role="radiogroup" aria-label={wording.t('search.myCinemas')} className="flex-row gap-2 px-4">
+      <Box role="radiogroup" aria-label={wording.t('search.myCinemas')} className="flex-row gap-2 px-4">
         {cinemas.map((cinema, index) => (
-          <Chip
+          <View
             // A browser reports no layout for a chip that has only moved.
             key={`${index} ${cinema.id}`}
             onLayout={({ nativeEvent: { layout } }) =>
               setLefts((known) => ({ ...known, [cinema.id]: layout.x }))
             }
-            role="radio"
-            aria-label={wording.cinema(cinema)}
-            label={wording.branch(cinema)}
-            leading={<ChainBadge chain={cinema.chain} />}
-            isOneLine
-            style={{ maxWidth: width - PEEK - MARGIN }}
-            isOn={cinema.id === state.cinema?.id}
-            onPress={() => updateState({ cinema })}
-          />
+          >
+            <Chip
+              role="radio"
+              aria-label={wording.cinema(cinema)}
+              label={wording.branch(cinema)}
+              leading={<ChainBadge chain={cinema.chain} />}
+              isOneLine
+              style={{ maxWidth: width - PEEK - MARGIN }}
+              isOn={cinema.id === state.cinema?.id}
+              onPress={() => updateState({ cinema })}
+            />
+          </View>
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

@@ -1,12 +1,12 @@
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { cinemaListsAtom, LIST_PROBLEMS, loadCinemasAtom } from '@/atoms/cinemas/cinemaLists';
 import { useWording } from '@/hooks/useWording';
 
 import { ChainSiteLink } from '../buttons/ChainSiteLink';
 import { PillButton } from '../buttons/PillButton';
+import { Box } from '../elements/Box';
 import { Notice } from '../feedback/Notice';
 
 /** Names the chains whose cinemas may not all be listed, and why. */
@@ -24,13 +24,13 @@ export function CinemaListNotice(): ReactElement | null {
   });
 
   return (
-    <View className="pt-1">
+    <Box className="pt-1">
       <Notice isWarning message={sentences.join(' ')}>
         {lists.length > forbidden.length && <PillButton label={t('common.retry')} onPress={loadCinemas} />}
         {forbidden.map(({ chain }) => (
           <ChainSiteLink key={chain} chain={chain} />
         ))}
       </Notice>
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import { type Cinema, isSampleCinema } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { ChainBadge } from './ChainBadge';
 
@@ -13,7 +13,7 @@ export function CinemaName({ cinema, tone }: CinemaNameProps): ReactElement {
   const wording = useWording();
 
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <Box className="flex-row flex-wrap items-center gap-x-2">
       <ChainBadge chain={cinema.chain} />
       <AppText tone={tone} className="shrink">
         {wording.branch(cinema)}
@@ -23,6 +23,6 @@ export function CinemaName({ cinema, tone }: CinemaNameProps): ReactElement {
           {wording.t('common.sample')}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,13 +1,13 @@
 import type { Cinema } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { myCinemasAtom, toggleFavouriteAtom } from '@/atoms/cinemas/favourites';
 import { useWording } from '@/hooks/useWording';
 
 import { GlyphButton } from '../buttons/GlyphButton';
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { CinemaName } from './CinemaName';
 
 type CinemaRowProps = { cinema: Cinema; onSelect: (cinema: Cinema) => void };
@@ -19,7 +19,7 @@ export function CinemaRow({ cinema, onSelect }: CinemaRowProps): ReactElement {
   const name = wording.cinema(cinema);
 
   return (
-    <View className="min-h-row flex-row pr-1">
+    <Box className="min-h-row flex-row pr-1">
       <Tappable
         aria-label={name}
         className="flex-1 justify-center py-2 pl-4"
@@ -35,6 +35,6 @@ export function CinemaRow({ cinema, onSelect }: CinemaRowProps): ReactElement {
         tone={isStarred ? 'accent' : 'secondary'}
         onPress={() => toggleFavourite(cinema)}
       />
-    </View>
+    </Box>
   );
 }

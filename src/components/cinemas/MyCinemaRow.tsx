@@ -1,13 +1,13 @@
 import type { Cinema } from '@cinema/showtimes';
 import { useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { moveFavouriteAtom, toggleFavouriteAtom } from '@/atoms/cinemas/favourites';
 import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWording } from '@/hooks/useWording';
 
 import { GlyphButton } from '../buttons/GlyphButton';
+import { Box } from '../elements/Box';
 import { CinemaName } from './CinemaName';
 
 type MyCinemaRowProps = { cinema: Cinema; isFirst: boolean; isLast: boolean };
@@ -22,11 +22,11 @@ export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): Reac
   const name = { cinema: wording.cinema(cinema) };
 
   return (
-    <View className="min-h-row flex-row flex-wrap content-center items-center justify-end pl-4 pr-1">
-      <View className="max-w-full grow py-2" style={basis}>
+    <Box className="min-h-row flex-row flex-wrap content-center items-center justify-end pl-4 pr-1">
+      <Box className="max-w-full grow py-2" style={basis}>
         <CinemaName cinema={cinema} />
-      </View>
-      <View className="flex-row">
+      </Box>
+      <Box className="flex-row">
         <GlyphButton
           glyph="arrow-up"
           tone="accent"
@@ -47,7 +47,7 @@ export function MyCinemaRow({ cinema, isFirst, isLast }: MyCinemaRowProps): Reac
           label={t('settings.remove', name)}
           onPress={() => toggleFavourite(cinema)}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import { MAX_TEXT_SCALE } from '@/lib/layout';
 
+import { Box } from '../elements/Box';
 import { Glyph } from '../text/Glyph';
 
 const DEBOUNCE_MS = 100;
@@ -20,7 +21,7 @@ export function SearchField({ ref, label, onSearch }: SearchFieldProps): ReactEl
   useEffect(() => handleChangeText.cancel, [handleChangeText]);
 
   return (
-    <View className="justify-center">
+    <Box className="justify-center">
       <TextInput
         ref={ref}
         aria-label={label}
@@ -38,6 +39,6 @@ export function SearchField({ ref, label, onSearch }: SearchFieldProps): ReactEl
       <View pointerEvents="none" className="absolute left-3">
         <Glyph name="search" size={18} tone="secondary" />
       </View>
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import { DAY_MINUTES, formatMinutes } from '@cinema/showtimes';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import { FINISH_PRESETS } from '@/lib/timePresets';
 
 import { Chip } from '../buttons/Chip';
+import { Box } from '../elements/Box';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
 import { TimeField } from '../forms/TimeField';
@@ -31,13 +31,13 @@ export function FinishByGroup({ finishBy, onChange }: FinishByGroupProps): React
 
   return (
     <Group note={isCustom ? t('home.afterMidnight') : undefined}>
-      <View>
+      <Box>
         <Row label={t('details.finishBy')}>
           <AppText variant="value" tone="accent">
             {describe(finishBy)}
           </AppText>
         </Row>
-        <View
+        <Box
           role="radiogroup"
           aria-label={t('details.finishBy')}
           className="-mt-1 flex-row flex-wrap gap-x-1 px-3 pb-2.5"
@@ -59,8 +59,8 @@ export function FinishByGroup({ finishBy, onChange }: FinishByGroupProps): React
             className="grow"
             onPress={() => handleChoose(finishBy ?? DAY_MINUTES, true)}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isCustom && finishBy !== null && (
         <TimeField label={t('details.finishTime')} end="timeTo" minutes={finishBy} onChange={onChange} />
       )}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
 
+import { Box } from '../elements/Box';
 import { Glyph, type GlyphName } from '../text/Glyph';
 import { LiveText } from '../text/LiveText';
 
@@ -13,7 +14,7 @@ export function EmptyState({ message, glyph, children }: EmptyStateProps): React
   const palette = usePalette();
 
   return (
-    <View className="items-center gap-3 px-4 py-10">
+    <Box className="items-center gap-3 px-4 py-10">
       {glyph ? (
         <Glyph name={glyph} size={36} tone="secondary" />
       ) : (
@@ -23,6 +24,6 @@ export function EmptyState({ message, glyph, children }: EmptyStateProps): React
         {message}
       </LiveText>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements/Box';
 import { Glyph } from '../text/Glyph';
 import { LiveText } from '../text/LiveText';
 
@@ -8,8 +8,8 @@ type NoticeProps = { message: string; isWarning?: boolean; children?: ReactNode 
 
 export function Notice({ message, isWarning, children }: NoticeProps): ReactElement {
   return (
-    <View role={isWarning ? 'alert' : undefined} className="gap-2 rounded-group bg-card px-3 py-2.5">
-      <View className="flex-row gap-2">
+    <Box role={isWarning ? 'alert' : undefined} className="gap-2 rounded-group bg-card px-3 py-2.5">
+      <Box className="flex-row gap-2">
         <Glyph
           name={isWarning ? 'alert-circle' : 'information-circle-outline'}
           size={18}
@@ -18,8 +18,8 @@ export function Notice({ message, isWarning, children }: NoticeProps): ReactElem
         <LiveText variant="note" className="flex-1">
           {message}
         </LiveText>
-      </View>
-      {children && <View className="flex-row flex-wrap items-center gap-2">{children}</View>}
-    </View>
+      </Box>
+      {children && <Box className="flex-row flex-wrap items-center gap-2">{children}</Box>}
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { storageProblemsAtom } from '@/atoms/storageProblems';
 import { useWording } from '@/hooks/useWording';
 
 import { PillButton } from '../buttons/PillButton';
+import { Box } from '../elements/Box';
 import { Notice } from './Notice';
 
 export function StorageProblems(): ReactElement | null {
@@ -18,10 +18,10 @@ export function StorageProblems(): ReactElement | null {
     .join('\n');
 
   return (
-    <View className="pb-2">
+    <Box className="pb-2">
       <Notice isWarning message={message}>
         <PillButton label={t('common.close')} onPress={() => setProblems([])} />
       </Notice>
-    </View>
+    </Box>
   );
 }

@@ -9,6 +9,7 @@ import { useBarHeights } from '@/hooks/useBarHeights';
 import { useWording } from '@/hooks/useWording';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { LiveText } from '../text/LiveText';
 
@@ -49,7 +50,7 @@ export function ToastHost(): ReactElement {
           pointerEvents={toast.onUndo ? 'auto' : 'none'}
           style={{ maxWidth: '100%' }}
         >
-          <View className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-4 rounded-[22px] bg-label px-4">
+          <Box className="min-h-11 flex-row flex-wrap content-center items-center justify-end gap-x-4 rounded-[22px] bg-label px-4">
             <LiveText variant="control" tone="inverse" className="max-w-full py-2">
               {t(toast.key, { replace: toast.values })}
             </LiveText>
@@ -60,7 +61,7 @@ export function ToastHost(): ReactElement {
                 </AppText>
               </Tappable>
             )}
-          </View>
+          </Box>
         </Animated.View>
       )}
     </View>

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { filmsOfDayAtom } from '@/atoms/planning/searchDay';
 import type { FilmDraft } from '@/hooks/useFilmDraft';
@@ -10,6 +9,7 @@ import { listAbsentFilms } from '@/utils/tuning/absentFilms';
 import { hasEnoughMustSees } from '@/utils/tuning/rules/filmRules';
 import type { SearchDay } from '@/utils/tuning/searchDay';
 
+import { Box } from '../elements/Box';
 import { EmptyState } from '../feedback/EmptyState';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
@@ -72,7 +72,7 @@ export function FilmList({ day, draft }: FilmListProps): ReactElement {
       getKey={getKey}
       renderItem={renderItem}
       ListHeaderComponent={
-        <View className="pt-2">
+        <Box className="pt-2">
           <Group>
             <SwitchRow
               label={t('rules.onlyMustSees.label')}
@@ -81,7 +81,7 @@ export function FilmList({ day, draft }: FilmListProps): ReactElement {
               onChange={draft.setOnlyMustSees}
             />
           </Group>
-        </View>
+        </Box>
       }
       ListEmptyComponent={<EmptyState glyph="film-outline" message={t('films.none')} />}
     />

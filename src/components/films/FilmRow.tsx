@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FilmDraft } from '@/hooks/useFilmDraft';
 import { useTextBasis } from '@/hooks/useTextBasis';
@@ -10,6 +9,7 @@ import { findForFilm } from '@/utils/tuning/filmChoices';
 import type { SearchDay } from '@/utils/tuning/searchDay';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { Segments } from '../forms/Segments';
 import { Glyph } from '../text/Glyph';
 import { FilmShowings } from './FilmShowings';
@@ -43,15 +43,15 @@ export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps):
   };
 
   return (
-    <View testID="film-row">
-      <View className="flex-row flex-wrap items-center gap-x-3 px-4 py-1">
+    <Box testID="film-row">
+      <Box className="flex-row flex-wrap items-center gap-x-3 px-4 py-1">
         {canUnfold ? (
           <Tappable aria-expanded={isUnfolded} {...head} onPress={onFold}>
             {summary}
             <Glyph name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="secondary" />
           </Tappable>
         ) : (
-          <View {...head}>{summary}</View>
+          <Box {...head}>{summary}</Box>
         )}
         <Segments
           label={title(film)}
@@ -62,8 +62,8 @@ export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps):
           isSnug={isWide}
           onChange={(mode) => draft.setMark(film, mode)}
         />
-      </View>
+      </Box>
       {canUnfold && isUnfolded && <FilmShowings film={film} day={day} draft={draft} />}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import type { Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { FilmDraft } from '@/hooks/useFilmDraft';
 import { useWording } from '@/hooks/useWording';
@@ -10,6 +9,7 @@ import { givesPlans } from '@/utils/tuning/query';
 import type { SearchDay } from '@/utils/tuning/searchDay';
 
 import { Chip } from '../buttons/Chip';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { Glyph } from '../text/Glyph';
 import { ShowingTile } from './ShowingTile';
@@ -43,7 +43,7 @@ export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElem
   }
 
   return (
-    <View
+    <Box
       role="group"
       aria-label={t('films.versions', { film: wording.title(film) })}
       className="gap-1 px-4 pb-2"
@@ -54,7 +54,7 @@ export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElem
         </AppText>
       )}
       {versions.map((version) => (
-        <View key={version.format}>
+        <Box key={version.format}>
           {canChoose && (
             <Chip
               role="checkbox"
@@ -65,11 +65,11 @@ export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElem
               onPress={() => draft.toggleVersion(film, version)}
             />
           )}
-          <View className="-mx-0.5 flex-row flex-wrap">
+          <Box className="-mx-0.5 flex-row flex-wrap">
             {film.showings.filter(({ format }) => format === version.format).map(renderTile)}
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import { formatMinutes } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import type { FilmChoices } from '@/lib/models';
@@ -9,6 +8,7 @@ import type { FilmOfDay } from '@/utils/snapshots/films';
 import { findForFilm, hasVersion, listChosenVersions } from '@/utils/tuning/filmChoices';
 import { joinFacts } from '@/utils/wording';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 type FilmSummaryProps = { film: FilmOfDay; choices: FilmChoices; isDayWhole: boolean; isUnfolded: boolean };
@@ -32,7 +32,7 @@ export function FilmSummary({ film, choices, isDayWhole, isUnfolded }: FilmSumma
     : lacksVersions && t(isDayWhole ? 'films.versionsAbsent' : 'films.versionsUnread');
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <AppText
         tone={isExcluded && !pin ? 'secondary' : 'label'}
         className={`font-semibold ${isExcluded && !pin ? 'line-through' : 'no-underline'}`}
@@ -58,6 +58,6 @@ export function FilmSummary({ film, choices, isDayWhole, isUnfolded }: FilmSumma
           {warning}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }

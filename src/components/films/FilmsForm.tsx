@@ -1,6 +1,5 @@
 import type { Chain } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useFilmDraft } from '@/hooks/useFilmDraft';
 import { usePlanCount } from '@/hooks/usePlanCount';
@@ -10,6 +9,7 @@ import type { SearchDay } from '@/utils/tuning/searchDay';
 import { joinFacts } from '@/utils/wording';
 
 import { PillButton } from '../buttons/PillButton';
+import { Box } from '../elements/Box';
 import { LiveText } from '../text/LiveText';
 import { FilmList } from './FilmList';
 
@@ -24,7 +24,7 @@ export function FilmsForm({ chain, day, onApplied }: FilmsFormProps): ReactEleme
   return (
     <>
       <FilmList day={day} draft={draft} />
-      <View className="flex-row flex-wrap gap-2 border-t-[0.5px] border-divider px-4 py-3">
+      <Box className="flex-row flex-wrap gap-2 border-t-[0.5px] border-divider px-4 py-3">
         {hasLargeText && planCount && (
           <LiveText variant="caption" tone="secondary" className="w-full text-center">
             {planCount}
@@ -37,7 +37,7 @@ export function FilmsForm({ chain, day, onApplied }: FilmsFormProps): ReactEleme
           className="grow-[3]"
           onPress={() => draft.apply() && onApplied()}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { formatMinutes, type Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
@@ -8,6 +7,7 @@ import { toSpan } from '@/utils/plans/spans';
 import { joinFacts } from '@/utils/wording';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { SeatsLabel } from '../plans/SeatsLabel';
 import { AppText } from '../text/AppText';
 
@@ -54,7 +54,7 @@ export function ShowingTile({
       className={`p-0.5 ${hasLargeText ? 'w-1/2' : isNarrow ? 'w-1/3' : 'w-1/4'}`}
       onPress={() => onToggle(showing)}
     >
-      <View className={`grow items-center justify-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
+      <Box className={`grow items-center justify-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
         <AppText variant={givesPlans || isPinned ? 'value' : 'control'} tone={tone}>
           {formatMinutes(toSpan(showing).start)}
         </AppText>
@@ -70,7 +70,7 @@ export function ShowingTile({
         ) : (
           <SeatsLabel showing={showing} wording={wording} />
         )}
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,9 +1,9 @@
 import { type ComponentProps, type ReactElement, type ReactNode, useId } from 'react';
-import { View } from 'react-native';
 
 import { useTextBasis } from '@/hooks/useTextBasis';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 // With large text the control wraps under its label.
@@ -27,14 +27,14 @@ export function Row({ label, note, tone, children, onPress, ...props }: RowProps
   const described = note && { 'aria-label': label, accessibilityHint: note, 'aria-describedby': noteId };
   const content = (
     <>
-      <View className="max-w-full grow py-2" style={basis}>
+      <Box className="max-w-full grow py-2" style={basis}>
         <AppText tone={tone}>{label}</AppText>
         {note && (
           <AppText id={noteId} variant="note" tone="secondary">
             {note}
           </AppText>
         )}
-      </View>
+      </Box>
       {children}
     </>
   );
@@ -43,6 +43,6 @@ export function Row({ label, note, tone, children, onPress, ...props }: RowProps
       {content}
     </Tappable>
   ) : (
-    <View className={ROW}>{content}</View>
+    <Box className={ROW}>{content}</Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 type SegmentsProps<T> = {
@@ -30,8 +30,8 @@ export function Segments<T extends string>({
   isSnug,
 }: SegmentsProps<T>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
-      <View className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
+    <Box role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
+      <Box className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
       {options.map((option) => (
         <Tappable
           key={option}
@@ -40,15 +40,15 @@ export function Segments<T extends string>({
           className={`px-0.5 py-1.5 ${isSnug ? '' : 'grow'} ${isGrid ? 'w-1/2' : ''}`}
           onPress={() => onChange(option)}
         >
-          <View
+          <Box
             className={`min-h-8 items-center justify-center rounded-[18px] px-1.5 ${option === value ? 'bg-thumb' : 'bg-transparent'}`}
           >
             <AppText variant="control" tone={option === value ? 'accent' : 'label'} className="font-semibold">
               {getLabel(option)}
             </AppText>
-          </View>
+          </Box>
         </Tappable>
       ))}
-    </View>
+    </Box>
   );
 }

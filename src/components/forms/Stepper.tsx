@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { GlyphButton } from '../buttons/GlyphButton';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 type StepperProps = {
@@ -19,8 +19,8 @@ export function Stepper({ value, choices, text, labels, onChange }: StepperProps
   const more = choices.find((choice) => choice > value);
 
   return (
-    <View role="group" aria-label={labels.group} className="max-w-full flex-row items-center justify-between">
-      <View className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
+    <Box role="group" aria-label={labels.group} className="max-w-full flex-row items-center justify-between">
+      <Box className="absolute inset-x-0 inset-y-1 rounded-[20px] bg-fill" />
       <GlyphButton
         isRepeatable
         glyph="remove"
@@ -40,6 +40,6 @@ export function Stepper({ value, choices, text, labels, onChange }: StepperProps
         disabled={more === undefined}
         onPress={() => onChange(more!)}
       />
-    </View>
+    </Box>
   );
 }

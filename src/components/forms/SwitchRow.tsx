@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '../elements/Box';
 import { Row } from './Row';
 
 type SwitchRowProps = { label: string; note?: string; isOn: boolean; onChange: (isOn: boolean) => void };
@@ -9,11 +9,11 @@ type SwitchRowProps = { label: string; note?: string; isOn: boolean; onChange: (
 export function SwitchRow({ label, note, isOn, onChange }: SwitchRowProps): ReactElement {
   return (
     <Row label={label} note={note} role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
-      <View
+      <Box
         className={`my-2 w-12 rounded-full p-0.5 ${isOn ? 'items-end bg-accent' : 'items-start bg-divider'}`}
       >
-        <View className="size-6 rounded-full bg-white" />
-      </View>
+        <Box className="size-6 rounded-full bg-white" />
+      </Box>
     </Row>
   );
 }

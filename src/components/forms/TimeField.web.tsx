@@ -1,9 +1,9 @@
 import { LAST_MINUTE } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 
+import { Box } from '../elements/Box';
 import { Row } from './Row';
 import type { TimeFieldProps } from './TimeField';
 
@@ -28,7 +28,7 @@ export function TimeField({ label, minutes, onChange }: TimeFieldProps): ReactEl
 
   return (
     <Row label={label}>
-      <View className="flex-row gap-1">
+      <Box className="flex-row gap-1">
         {parts.map(({ name, value, count, toMinutes }) => (
           <select
             key={name}
@@ -44,7 +44,7 @@ export function TimeField({ label, minutes, onChange }: TimeFieldProps): ReactEl
             ))}
           </select>
         ))}
-      </View>
+      </Box>
     </Row>
   );
 }

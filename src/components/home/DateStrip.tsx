@@ -1,7 +1,6 @@
 import { parseSeoulTime } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { plannerStateAtom, stripDateAtom, stripDatesAtom } from '@/atoms/planning/plannerState';
 import { useWindowShape } from '@/hooks/useWindowShape';
@@ -9,6 +8,7 @@ import { useWording } from '@/hooks/useWording';
 import { joinFacts } from '@/utils/wording';
 
 import { Tappable } from '../buttons/Tappable';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 export function DateStrip(): ReactElement {
@@ -22,13 +22,12 @@ export function DateStrip(): ReactElement {
 
   // Seven 44 pt days need 308 pt, so on the smallest phones the strip reaches into the margins.
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={t('home.date')}
       className="w-full min-w-[312px] flex-row flex-wrap justify-evenly self-center rounded-group bg-card py-2"
     >
       {dates.map((date, index) => {
-        const { weekday, day } = parseSeoulTime(date);
         const isChosen = date === chosenDate;
         const tone = isChosen ? 'inverse' : index === 0 ? 'accent' : 'label';
         return (
@@ -41,14 +40,14 @@ export function DateStrip(): ReactElement {
             onPress={() => updateState({ date })}
           >
             <AppText variant="tick" tone={tone} className="uppercase">
-              {t('dates.shortWeekdays', { returnObjects: true })[weekday - 1]}
+              {wording.date(date, 'shortWeekday')}
             </AppText>
             <AppText variant="figure" tone={tone}>
-              {day}
+              {parseSeoulTime(date).day}
             </AppText>
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

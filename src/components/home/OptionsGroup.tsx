@@ -1,12 +1,12 @@
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { homeLimitsAtom } from '@/atoms/planning/limits';
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
 import { joinFacts } from '@/utils/wording';
 
+import { Box } from '../elements/Box';
 import { BreakStepper } from '../forms/BreakStepper';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
@@ -34,12 +34,12 @@ export function OptionsGroup({ onOpenDetails }: OptionsGroupProps): ReactElement
         onChange={(excludeSoldOut) => updateState({ excludeSoldOut })}
       />
       <Row label={t('details.title')} onPress={onOpenDetails}>
-        <View className="max-w-full flex-row items-center gap-1">
+        <Box className="max-w-full flex-row items-center gap-1">
           <AppText tone="secondary" className="shrink">
             {joinFacts(...limits.map(({ label }) => label && label(wording)))}
           </AppText>
           <Glyph name="chevron-forward" size={18} tone="secondary" />
-        </View>
+        </Box>
       </Row>
     </Group>
   );

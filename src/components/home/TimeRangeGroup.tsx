@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
@@ -12,6 +11,7 @@ import { formatSpan } from '@/utils/plans/spans';
 import { findPreset, moveRangeEnd } from '@/utils/tuning/timeRange';
 
 import { Chip } from '../buttons/Chip';
+import { Box } from '../elements/Box';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
 import { TimeField } from '../forms/TimeField';
@@ -49,15 +49,15 @@ export function TimeRangeGroup(): ReactElement {
 
   return (
     <Group note={chosen === 'custom' ? t('home.afterMidnight') : undefined}>
-      <View>
+      <Box>
         <Row label={t('home.startingBetween')}>
           <AppText variant="value" tone="accent">
             {formatSpan({ start: state.timeFrom, end: state.timeTo }, ' – ')}
           </AppText>
         </Row>
         {/* Padded from outside, since Yoga takes the chips' percent from the box around their row. */}
-        <View className="-mt-1 px-4 pb-2.5">
-          <View
+        <Box className="-mt-1 px-4 pb-2.5">
+          <Box
             role="radiogroup"
             aria-label={t('home.startingBetween')}
             className="flex-row flex-wrap gap-x-1.5"
@@ -72,9 +72,9 @@ export function TimeRangeGroup(): ReactElement {
                 onPress={() => handleChoose(choice)}
               />
             ))}
-          </View>
-        </View>
-      </View>
+          </Box>
+        </Box>
+      </Box>
       {chosen === 'custom' &&
         (['timeFrom', 'timeTo'] as const).map((end) => (
           <Animated.View key={end} entering={FadeIn}>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useBarHeights } from '@/hooks/useBarHeights';
 import { useWording } from '@/hooks/useWording';
 
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 
 /** The local version: an empty banner. A vendor's banner would go inside it, given `adConsentAtom`. */
@@ -12,7 +12,7 @@ export function AdSlot(): ReactElement {
   const { adSlot } = useBarHeights();
 
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center border-t-[0.5px] border-divider"
       style={{ height: adSlot }}
@@ -20,6 +20,6 @@ export function AdSlot(): ReactElement {
       <AppText variant="caption" tone="secondary">
         {t('common.ad')}
       </AppText>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { Box } from '../elements/Box';
 
 export function Divider(): ReactElement {
-  return <View className="ml-4 h-[0.5px] bg-divider" />;
+  return <Box className="ml-4 h-[0.5px] bg-divider" />;
 }

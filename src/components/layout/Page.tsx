@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '../elements/Box';
 import { AdSlot } from './AdSlot';
 import { Layer } from './Layer';
 
@@ -12,9 +12,9 @@ export function Page({ isFullWidth, hasAd, children }: PageProps): ReactElement 
 
   return (
     <Layer style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}>
-      <View className={`w-full flex-1 self-center ${isFullWidth ? 'max-w-[1280px]' : 'max-w-page'}`}>
+      <Box className={`w-full flex-1 self-center ${isFullWidth ? 'max-w-[1280px]' : 'max-w-page'}`}>
         {children}
-      </View>
+      </Box>
       {hasAd && <AdSlot />}
     </Layer>
   );

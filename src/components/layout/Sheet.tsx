@@ -8,6 +8,7 @@ import { useWording } from '@/hooks/useWording';
 
 import { getLastPressed } from '../buttons/presses';
 import { RoundButton } from '../buttons/RoundButton';
+import { Box } from '../elements/Box';
 import { TitleBar } from './TitleBar';
 
 type SheetProps = {
@@ -39,7 +40,7 @@ export function Sheet({ title, subtitle, isSubtitleLive, firstFocus, children }:
         style={{ paddingBottom: bottom }}
         onAccessibilityEscape={navigation.goBack}
       >
-        <View className="mt-1.5 h-1 w-9 self-center rounded-full bg-divider" />
+        <Box className="mt-1.5 h-1 w-9 self-center rounded-full bg-divider" />
         <TitleBar
           title={title}
           titleRef={titleRef}

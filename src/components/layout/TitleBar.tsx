@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { type Text, View } from 'react-native';
+import type { Text } from 'react-native';
 
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 
 import { RoundButton } from '../buttons/RoundButton';
+import { Box } from '../elements/Box';
 import { AppText } from '../text/AppText';
 import { LiveText } from '../text/LiveText';
 
@@ -43,10 +44,10 @@ export function TitleBar({
   const variant = hasLargeText ? 'value' : usualVariant;
 
   return (
-    <View className={`flex-row items-center gap-2.5 px-4 pb-1 ${isSideways ? 'pt-1' : 'pt-3'}`}>
+    <Box className={`flex-row items-center gap-2.5 px-4 pb-1 ${isSideways ? 'pt-1' : 'pt-3'}`}>
       {onBack && <RoundButton glyph="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <View className={`flex-1 ${isSideways ? 'flex-row flex-wrap items-center gap-x-3' : ''}`}>
-        <AppText ref={titleRef} role="heading" variant={variant} numberOfLines={2}>
+      <Box className={`flex-1 ${isSideways ? 'flex-row flex-wrap items-center gap-x-3' : ''}`}>
+        <AppText ref={titleRef} role="heading" aria-level={1} variant={variant} numberOfLines={2}>
           {title}
         </AppText>
         {subtitle && (
@@ -54,8 +55,8 @@ export function TitleBar({
             {subtitle}
           </Subtitle>
         )}
-      </View>
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }

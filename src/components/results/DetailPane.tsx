@@ -1,6 +1,6 @@
 import type { Showing } from '@cinema/showtimes';
 import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 import { countChanged } from '@/utils/plans/checkShowings';
@@ -8,6 +8,7 @@ import type { OpenPlan } from '@/utils/plans/followPlan';
 import { toPlanKey } from '@/utils/plans/planKey';
 
 import { ChangeablePlan } from '../changing/ChangeablePlan';
+import { Box } from '../elements/Box';
 import { PlanDetail } from '../plans/PlanDetail/PlanDetail';
 import { AppText } from '../text/AppText';
 
@@ -26,13 +27,13 @@ export function DetailPane({ open, onChangeFilm }: DetailPaneProps): ReactElemen
   }, [planKey, changedCount]);
 
   return (
-    <View className="flex-[7] pt-1">
+    <Box className="flex-[7] pt-1">
       <AppText role="heading" aria-level={2} variant="note" className="font-semibold">
         {wording.summary(open.plan)}
       </AppText>
       <PlanDetail ref={detail} cinema={open.plan.cinema} isPane>
         <ChangeablePlan open={open} onChangeFilm={onChangeFilm} />
       </PlanDetail>
-    </View>
+    </Box>
   );
 }

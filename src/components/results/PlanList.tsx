@@ -3,7 +3,6 @@ import type { Cinema } from '@cinema/showtimes';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
-import { View } from 'react-native';
 
 import type { Results } from '@/atoms/planning/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
@@ -11,6 +10,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans/planKey';
 
+import { Box } from '../elements/Box';
 import { LIST_PROPS } from '../layout/listProps';
 import { PlanCard } from '../plans/PlanCard/PlanCard';
 import { SnapshotNotices } from '../snapshots/SnapshotNotices';
@@ -67,13 +67,13 @@ export function PlanList({
         )
       }
       ListHeaderComponent={
-        <View className="gap-2 pb-2 pt-1">
+        <Box className="gap-2 pb-2 pt-1">
           {toolbar}
           <SnapshotNotices cinema={cinema} />
           <RuleNotices cinema={cinema} />
           {results && <ShortCountSwitch />}
           {results && <ResultsStatus results={results} />}
-        </View>
+        </Box>
       }
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
       contentContainerStyle={{ paddingHorizontal: margin }}

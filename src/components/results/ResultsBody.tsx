@@ -1,7 +1,7 @@
 import type { Cinema, Showing } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
 import { type ReactElement, useDeferredValue } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
 import { resultsAtom } from '@/atoms/planning/results';
@@ -11,6 +11,7 @@ import { MARGIN } from '@/lib/layout';
 import type { Plan } from '@/lib/models';
 import { toPlanKey } from '@/utils/plans/planKey';
 
+import { Box } from '../elements/Box';
 import { DetailPane } from './DetailPane';
 import { PlanList } from './PlanList';
 import { Toolbar } from './Toolbar/Toolbar';
@@ -48,10 +49,10 @@ export function ResultsBody({
 
   // The list keeps its place in the tree, so folding keeps its scroll position.
   return (
-    <View className={`flex-1 ${isWide ? 'flex-row gap-2 px-2' : 'flex-col gap-0 px-0'}`}>
+    <Box className={`flex-1 ${isWide ? 'flex-row gap-2 px-2' : 'flex-col gap-0 px-0'}`}>
       {isWide && <ScrollView className="w-[21%] max-w-[224px] shrink-0 grow-0 pt-1">{toolbar}</ScrollView>}
-      {!isWide && !isShort && <View className="px-4">{toolbar}</View>}
-      <View className="flex-[8]">
+      {!isWide && !isShort && <Box className="px-4">{toolbar}</Box>}
+      <Box className="flex-[8]">
         <PlanList
           cinema={cinema}
           results={results}
@@ -60,10 +61,10 @@ export function ResultsBody({
           toolbar={!isWide && isShort ? toolbar : null}
           onOpen={onOpenPlan}
         />
-      </View>
+      </Box>
       {shownPlan && open && (
         <DetailPane open={open} onChangeFilm={(showing) => onChangeFilm(shownPlan, showing)} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import { useAtom } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { tuningAtom } from '@/atoms/planning/tuning';
 import { useWording } from '@/hooks/useWording';
 import { getShortCount } from '@/utils/tuning/rules/listRules';
 
+import { Box } from '../elements/Box';
 import { SwitchRow } from '../forms/SwitchRow';
 import { AppText } from '../text/AppText';
 
@@ -17,7 +17,7 @@ export function ShortCountSwitch(): ReactElement | null {
   if (films === null) return null;
 
   return (
-    <View className="rounded-group border border-accent bg-tint pt-2.5">
+    <Box className="rounded-group border border-accent bg-tint pt-2.5">
       <AppText variant="note" className="-mb-1.5 px-4 font-semibold">
         {t(tuning.showAllOfCount ? 'results.mayHaveRoom' : 'results.noRoom')}
       </AppText>
@@ -26,6 +26,6 @@ export function ShortCountSwitch(): ReactElement | null {
         isOn={tuning.showAllOfCount}
         onChange={(showAllOfCount) => setTuning({ showAllOfCount })}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
-import { Children, type ReactElement, type Ref } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { Children, type ReactElement } from 'react';
 
 import { MAX_TEXT_SCALE } from '@/lib/layout';
+
+import { PlainText, type PlainTextProps } from '../elements/PlainText';
 
 const VARIANTS = {
   title: { size: 'text-[1.75rem] leading-[2.25rem]', isHeavy: true },
@@ -27,8 +28,7 @@ const TONES = {
   white: 'text-white',
 };
 
-type AppTextProps = TextProps & {
-  ref?: Ref<Text>;
+type AppTextProps = PlainTextProps & {
   variant?: keyof typeof VARIANTS;
   tone?: keyof typeof TONES;
 };
@@ -46,7 +46,7 @@ export function AppText({
     isHeavy && (/[가-힣]/.test(Children.toArray(props.children).join('')) ? 'font-extrabold' : 'font-heavy');
 
   return (
-    <Text
+    <PlainText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       className={`${size} ${face || ''} ${TONES[tone]} ${className}`}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { formatSpan } from '@/utils/plans/spans';
 import type { Stop } from '@/utils/plans/stops';
 import type { Wording } from '@/utils/wording';
 
+import { Box } from '../../elements/Box';
 import { AppText } from '../../text/AppText';
 import { SeatsLabel } from '../SeatsLabel';
 
@@ -30,11 +30,11 @@ export function FilmLine({ stop, wording, textScale, isStacked, isPinned }: Film
   const hasGapLine = isStacked || (gapAfter ?? 0) > 60;
 
   return (
-    <View
+    <Box
       className="flex-row flex-wrap items-center justify-end gap-x-2"
       style={{ paddingLeft: INDENT + timesWidth }}
     >
-      <View className="absolute inset-y-0.5 left-0 w-1 rounded-full" style={{ backgroundColor: color }} />
+      <Box className="absolute inset-y-0.5 left-0 w-1 rounded-full" style={{ backgroundColor: color }} />
       <AppText variant="smallFigure" className={isStacked ? 'w-full' : 'absolute left-3 top-0'}>
         {formatSpan(stop)}
       </AppText>
@@ -56,6 +56,6 @@ export function FilmLine({ stop, wording, textScale, isStacked, isPinned }: Film
           {wording.gap(gapAfter, mealsAfter)}
         </AppText>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,6 @@
 import type { Combination } from '@cinema/planner';
 import type { Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWindowShape } from '@/hooks/useWindowShape';
@@ -13,6 +12,7 @@ import { formatSpan, type Span, toPlanSpan } from '@/utils/plans/spans';
 import { listStops } from '@/utils/plans/stops';
 
 import { Tappable } from '../../buttons/Tappable';
+import { Box } from '../../elements/Box';
 import { AppText } from '../../text/AppText';
 import { FilmLine } from './FilmLine';
 import { SaveButton } from './SaveButton';
@@ -43,20 +43,20 @@ export function PlanCard({
   const stops = listStops(plan);
 
   return (
-    <View testID="plan-card" className="pb-2.5">
+    <Box testID="plan-card" className="pb-2.5">
       <Tappable
         aria-label={createPlanSentence(plan, wording, pins)}
         className={`gap-1.5 rounded-group border-2 bg-card px-3 pb-2.5 pt-2.5 ${isChosen ? 'border-accent' : 'border-card'}`}
         onPress={() => onOpen(plan)}
       >
-        <View className="flex-row flex-wrap items-baseline gap-x-2 pr-8">
+        <Box className="flex-row flex-wrap items-baseline gap-x-2 pr-8">
           <AppText variant="figure" tone="accent">
             {formatSpan(toPlanSpan(plan), ' – ')}
           </AppText>
           <AppText variant="note" tone="secondary" className="shrink">
             {wording.summary(plan)}
           </AppText>
-        </View>
+        </Box>
         <Timeline stops={stops} axis={axis} />
         {stops.map((stop, index) => (
           <FilmLine
@@ -70,6 +70,6 @@ export function PlanCard({
         ))}
       </Tappable>
       <SaveButton plan={plan} />
-    </View>
+    </Box>
   );
 }

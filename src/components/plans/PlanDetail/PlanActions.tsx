@@ -1,6 +1,5 @@
 import { useSetAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { addPlanToCalendarAtom, type CalendarProblem, type Repeats } from '@/atoms/archive/calendar';
 import { toastAtom } from '@/atoms/toast';
@@ -11,6 +10,7 @@ import type { Plan } from '@/lib/models';
 import { copyText } from '@/services/clipboard';
 import { createPlanText } from '@/utils/sharing/planText';
 
+import { Box } from '../../elements/Box';
 import { PosterShare } from '../Poster/PosterShare';
 import { ActionTile } from './ActionTile';
 import { CalendarNotice } from './CalendarNotice';
@@ -50,13 +50,13 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
   }
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <SavedCopyNotice plan={plan} />
       {problem && (
         <CalendarNotice plan={plan} problem={problem} onAdd={handleAdd} onClose={() => setProblem(null)} />
       )}
-      <View className="flex-row flex-wrap gap-2">
-        <View {...pair}>
+      <Box className="flex-row flex-wrap gap-2">
+        <Box {...pair}>
           {onDelete ? (
             <ActionTile glyph="trash-outline" label={t('archive.delete')} onPress={onDelete} />
           ) : (
@@ -72,8 +72,8 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
             label={t('sharing.shareImage')}
             onPress={() => setIsSharing(true)}
           />
-        </View>
-        <View {...pair}>
+        </Box>
+        <Box {...pair}>
           <ActionTile glyph="copy-outline" label={t('sharing.copyText')} onPress={handleCopy} />
           <ActionTile
             glyph="calendar-outline"
@@ -81,9 +81,9 @@ export function PlanActions({ plan, onDelete }: PlanActionsProps): ReactElement 
             fullLabel={t('calendar.add')}
             onPress={() => handleAdd('ask')}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isSharing && <PosterShare plan={plan} onDone={handleShared} />}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { type Cinema, isSampleCinema } from '@cinema/showtimes';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 
 import { ChainSiteLink } from '../../buttons/ChainSiteLink';
+import { Box } from '../../elements/Box';
 import { AppText } from '../../text/AppText';
 
 type PlanDetailProps = { ref?: Ref<ScrollView>; cinema: Cinema; isPane?: boolean; children: ReactNode };
@@ -20,13 +21,13 @@ export function PlanDetail({ ref, cinema, isPane, children }: PlanDetailProps): 
       contentContainerClassName={`gap-2.5 pb-4 pt-2 ${isPane ? 'px-0' : 'px-4'}`}
     >
       {children}
-      <View className="pt-1">
+      <Box className="pt-1">
         <AppText variant="note" tone="secondary" className="text-center">
           {isSampleCinema(cinema) ? `${t('common.sampleNotice')}\n` : ''}
           {t('plan.notATicket', { chain: chain(cinema.chain) })}
         </AppText>
         <ChainSiteLink chain={cinema.chain} />
-      </View>
+      </Box>
     </ScrollView>
   );
 }

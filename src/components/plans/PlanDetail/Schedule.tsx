@@ -1,6 +1,5 @@
 import type { Showing } from '@cinema/showtimes';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useTextScale } from '@/hooks/useTextScale';
 import { useWindowShape } from '@/hooks/useWindowShape';
@@ -9,6 +8,7 @@ import type { Plan } from '@/lib/models';
 import { describeMeals } from '@/utils/plans/outerMeals';
 import { listStops } from '@/utils/plans/stops';
 
+import { Box } from '../../elements/Box';
 import { Group } from '../../forms/Group';
 import { ScheduleGap } from './ScheduleGap';
 import { ScheduleStop } from './ScheduleStop';
@@ -32,7 +32,7 @@ export function Schedule({ plan, note, renderStatus, onChoose }: ScheduleProps):
 
   return (
     <Group note={note}>
-      <View className="p-3.5">
+      <Box className="p-3.5">
         <ScheduleGap minutes={null} meals={describeMeals(plan, 0, wording)} timeWidth={timeWidth} />
         {listStops(plan).map((stop, index) => (
           <Fragment key={index}>
@@ -46,7 +46,7 @@ export function Schedule({ plan, note, renderStatus, onChoose }: ScheduleProps):
             />
           </Fragment>
         ))}
-      </View>
+      </Box>
     </Group>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useWording } from '@/hooks/useWording';
 
+import { Box } from '../../elements/Box';
 import { AppText } from '../../text/AppText';
 
 /** `minutes` is null before the first film and after the last, and negative where two films overlap. */
@@ -13,14 +13,14 @@ export function ScheduleGap({ minutes, meals, timeWidth }: ScheduleGapProps): Re
   if (minutes === null && meals === null) return null;
 
   return (
-    <View className="flex-row gap-2.5 py-1">
-      {timeWidth !== null && <View style={{ width: timeWidth }} />}
-      <View className="w-1 items-center justify-evenly">
+    <Box className="flex-row gap-2.5 py-1">
+      {timeWidth !== null && <Box style={{ width: timeWidth }} />}
+      <Box className="w-1 items-center justify-evenly">
         {[0, 1, 2].map((dot) => (
-          <View key={dot} className="size-[3px] rounded-full bg-secondary" />
+          <Box key={dot} className="size-[3px] rounded-full bg-secondary" />
         ))}
-      </View>
-      <View className="flex-1 flex-row flex-wrap gap-x-2 py-1">
+      </Box>
+      <Box className="flex-1 flex-row flex-wrap gap-x-2 py-1">
         {minutes !== null && (
           <AppText variant="note" tone={minutes < 0 ? 'warning' : 'secondary'} className="max-w-full">
             {minutes < 0 ? t('checking.overlapOf', { time: duration(-minutes) }) : gap(minutes, [])}
@@ -31,7 +31,7 @@ export function ScheduleGap({ minutes, meals, timeWidth }: ScheduleGapProps): Re
             {meals}
           </AppText>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

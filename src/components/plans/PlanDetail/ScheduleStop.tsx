@@ -8,6 +8,7 @@ import type { Stop } from '@/utils/plans/stops';
 import { joinFacts } from '@/utils/wording';
 
 import { Tappable } from '../../buttons/Tappable';
+import { Box } from '../../elements/Box';
 import { AppText } from '../../text/AppText';
 import { Glyph } from '../../text/Glyph';
 
@@ -34,33 +35,33 @@ export function ScheduleStop({
   const content = (
     <>
       {timeWidth !== null && (
-        <View className="min-h-[68px] justify-between" style={{ width: timeWidth }}>
+        <Box className="min-h-[68px] justify-between" style={{ width: timeWidth }}>
           <AppText variant="figure" tone="accent">
             {formatMinutes(start)}
           </AppText>
           <AppText variant="smallFigure" tone="secondary">
             {formatMinutes(end)}
           </AppText>
-        </View>
+        </Box>
       )}
-      <View className="w-1 rounded-full" style={{ backgroundColor: color }} />
-      <View className="flex-1 gap-0.5">
+      <Box className="w-1 rounded-full" style={{ backgroundColor: color }} />
+      <Box className="flex-1 gap-0.5">
         {timeWidth === null && (
           <AppText variant="figure" tone="accent">
             {formatSpan({ start, end })}
           </AppText>
         )}
-        <View className="flex-row items-center gap-1">
+        <Box className="flex-row items-center gap-1">
           <AppText variant="strong" className="flex-1">
             {wording.title(showing)}
           </AppText>
           {onChoose && <Glyph name="chevron-forward" size={18} tone="secondary" />}
-        </View>
+        </Box>
         <AppText variant="note" tone="secondary">
           {joinFacts(wording.hall(showing), t('common.minutes', { minutes: showing.runtimeMin }))}
         </AppText>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">{children}</View>
-      </View>
+        <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">{children}</Box>
+      </Box>
     </>
   );
   return onChoose ? (

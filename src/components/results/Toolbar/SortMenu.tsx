@@ -8,6 +8,7 @@ import { MARGIN } from '@/lib/layout';
 
 import { Chip } from '../../buttons/Chip';
 import { acceptPress } from '../../buttons/presses';
+import { Box } from '../../elements/Box';
 import { Group } from '../../forms/Group';
 import { Row } from '../../forms/Row';
 import { ColorScope } from '../../layout/ColorScope';
@@ -44,15 +45,15 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
 
   return (
     <>
-      <Chip
-        ref={chip}
-        label={name}
-        aria-label={t('results.sortBy', { sort: name })}
-        aria-expanded={isOpen}
-        leading={<Glyph name="swap-vertical" size={16} />}
-        className={className}
-        onPress={handleOpen}
-      />
+      <View ref={chip} collapsable={false} className={className}>
+        <Chip
+          label={name}
+          aria-label={t('results.sortBy', { sort: name })}
+          aria-expanded={isOpen}
+          leading={<Glyph name="swap-vertical" size={16} />}
+          onPress={handleOpen}
+        />
+      </View>
       {isOpen && (
         <Modal
           transparent
@@ -65,7 +66,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
               className="absolute z-10 rounded-group border-[0.5px] border-divider"
               style={[corner, room]}
             >
-              <View role="radiogroup">
+              <Box role="radiogroup">
                 <Group>
                   {SORTS.map((option) => (
                     <Row
@@ -79,7 +80,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
                     </Row>
                   ))}
                 </Group>
-              </View>
+              </Box>
             </ScrollView>
             <Pressable
               role="button"

@@ -1,7 +1,6 @@
 import { COUNT_FILTERS } from '@cinema/planner';
 import { useAtom, useAtomValue } from 'jotai';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { markCountAtom } from '@/atoms/planning/limits';
 import { tuningAtom } from '@/atoms/planning/tuning';
@@ -9,6 +8,7 @@ import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 
 import { Chip } from '../../buttons/Chip';
+import { Box } from '../../elements/Box';
 import { BreakStepper } from '../../forms/BreakStepper';
 import { Segments } from '../../forms/Segments';
 import { Glyph } from '../../text/Glyph';
@@ -72,29 +72,29 @@ export function Toolbar({ onOpenFilms, onOpenDetails }: ToolbarProps): ReactElem
 
   if (isWide) {
     return (
-      <View>
+      <Box>
         {sort}
         {count}
         <BreakStepper isLabelled />
         {soldOut}
         {films}
         <RuleLine onOpenDetails={onOpenDetails} />
-      </View>
+      </Box>
     );
   }
   return (
-    <View>
-      <View className={LINE}>
+    <Box>
+      <Box className={LINE}>
         {sort}
         {isNarrow ? films : count}
-      </View>
+      </Box>
       {isNarrow && count}
-      <View className={LINE}>
+      <Box className={LINE}>
         <BreakStepper isLabelled />
         {soldOut}
         {!isNarrow && films}
-      </View>
+      </Box>
       <RuleLine onOpenDetails={onOpenDetails} />
-    </View>
+    </Box>
   );
 }
