@@ -1,2 +1,11 @@
-/** A phone's screen reader follows the cells' positions, so they need no sorting. */
-export { GuardedCell as OrderedCell } from './GuardedCell';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { useGuardedLayout } from '@/hooks/useGuardedLayout';
+
+type OrderedCellProps = ViewProps & { index: number };
+
+/** A phone's screen reader goes by position, so its cells need no ordering. */
+export function OrderedCell({ index, onLayout, ...props }: OrderedCellProps): ReactElement {
+  return <View onLayout={useGuardedLayout(index, onLayout)} {...props} />;
+}

@@ -1,9 +1,21 @@
-import { type ReactElement, type RefObject, useLayoutEffect } from 'react';
-import type { View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+} from 'react';
 
-import { type CellProps, GuardedCell } from './GuardedCell';
+import { useGuardedLayout } from '@/hooks/useGuardedLayout';
 
-type OrderedCellProps = CellProps & { ref: RefObject<View & HTMLElement>; style: { top: number } };
+type OrderedCellProps = {
+  ref: RefObject<HTMLDivElement>;
+  index: number;
+  style: { top: number };
+  children: ReactNode;
+  onLayout: (event: { nativeEvent: { layout: { width: number; height: number } } }) => void;
+};
 
 // Moving an element takes its focus away, so the others move around the focused one.
 function sortCells(parent: HTMLElement): void {
@@ -21,15 +33,28 @@ function sortCells(parent: HTMLElement): void {
 }
 
 /** FlashList reuses cells in any order, while Tab and screen readers follow the document's. */
-export function OrderedCell({ ref, ...props }: OrderedCellProps): ReactElement {
+export function OrderedCell({ ref, index, onLayout, ...props }: OrderedCellProps): ReactElement {
+  const reportLayout = useGuardedLayout(index, onLayout);
+  const handleResize = useEffectEvent(({ clientWidth: width, clientHeight: height }: Element) =>
+    reportLayout({ nativeEvent: { layout: { width, height } } }),
+  );
+
   const { top } = props.style;
 
   useLayoutEffect(() => sortCells(ref.current.parentElement!), [ref, top]);
+
+  // A View's onLayout would also measure each of its ancestors.
+  useEffect(() => {
+    const cell = ref.current;
+    const observer = new ResizeObserver(() => handleResize(cell));
+    observer.observe(cell);
+    return () => observer.disconnect();
+  }, [ref]);
 
   // With this cell in the middle, the next one is drawn before Tab looks for it.
   function handleFocus(): void {
     if (ref.current.querySelector(':focus-visible')) ref.current.scrollIntoView({ block: 'center' });
   }
 
-  return <GuardedCell ref={ref} onFocus={handleFocus} {...props} />;
+  return <div ref={ref} className="box" onFocus={handleFocus} {...props} />;
 }

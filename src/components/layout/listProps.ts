@@ -4,5 +4,8 @@ import { OrderedCell } from './OrderedCell';
 export const LIST_PROPS = {
   maintainVisibleContentPosition: { disabled: true },
   drawDistance: 60,
+
+  // By default a new list draws two rows at a time, and lays itself out after each pair.
+  overrideProps: { initialDrawBatchSize: 20 },
   CellRendererComponent: OrderedCell,
 };

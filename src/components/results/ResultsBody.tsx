@@ -1,6 +1,6 @@
 import type { Cinema, Showing } from '@cinema/showtimes';
 import { useAtomValue } from 'jotai';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { chosenPlanAtom } from '@/atoms/planning/chosenPlan';
@@ -33,14 +33,7 @@ export function ResultsBody({
 }: ResultsBodyProps): ReactElement {
   const { isWide, isShort } = useWindowShape();
   const chosenPlan = useAtomValue(chosenPlanAtom);
-
-  // The tapped control paints first, and rapid taps skip the lists in between.
-  const latest = useAtomValue(resultsAtom);
-  const deferred = useDeferredValue(latest);
-
-  // Only tuning may lag: plans of another snapshot would stand under the wrong notices.
-  const isSameSnapshot = deferred?.day.prepared === latest?.day.prepared;
-  const results = isSameSnapshot ? deferred : latest;
+  const results = useAtomValue(resultsAtom);
 
   const toolbar = <Toolbar onOpenFilms={onOpenFilms} onOpenDetails={onOpenDetails} />;
   const bestPlan = results?.combinations[0] && results.makePlan(results.combinations[0]);
