@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Rect } from 'react-native-svg';
+import { Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -7,6 +7,7 @@ import type { Span } from '@/utils/plans/spans';
 import type { Stop } from '@/utils/plans/stops';
 import { toPercent } from '@/utils/plans/timeAxis';
 
+import { FullWidthSvg } from '../../elements/FullWidthSvg';
 import { HourLabels } from './HourLabels';
 
 const BAR_HEIGHT = 12;
@@ -19,7 +20,7 @@ export function Timeline({ stops, axis }: TimelineProps): ReactElement {
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), 1.5);
 
   return (
-    <Svg width="100%" height={BAR_HEIGHT + fontSize + 6}>
+    <FullWidthSvg height={BAR_HEIGHT + fontSize + 6}>
       <Rect width="100%" height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={palette.fill} opacity={0.6} />
       {stops.map(({ start, end, color }, index) => (
         <Rect
@@ -32,6 +33,6 @@ export function Timeline({ stops, axis }: TimelineProps): ReactElement {
         />
       ))}
       <HourLabels axis={axis} y={BAR_HEIGHT + fontSize + 3} fontSize={fontSize} color={palette.secondary} />
-    </Svg>
+    </FullWidthSvg>
   );
 }
