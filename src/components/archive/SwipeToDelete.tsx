@@ -40,7 +40,6 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
       );
     });
 
-  // A moving row takes no taps, since a browser still sends a click when a drag ends.
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false}>
@@ -49,9 +48,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
             <Glyph name="trash" size={22} tone="inverse" />
           </Box>
         )}
-        <Animated.View pointerEvents={isSwiping ? 'none' : 'auto'} style={slide}>
-          {children}
-        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

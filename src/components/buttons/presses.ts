@@ -22,6 +22,8 @@ export function acceptPress(
   { label, isRepeatable }: Meaning = {},
 ): boolean {
   const tap = readTap(event);
+  if (tap?.isDrag) return false;
+
   const control = event?.currentTarget;
   const isRepeat = isRepeatable && control === last?.control && label === last?.label;
   if (tap && last?.tap && isSecondTap(last.tap, tap) && !isRepeat) return false;
