@@ -24,3 +24,12 @@ test('a long cinema name leaves Home compact at 320 pt', async ({ app, page }) =
   expect(title.height).toBeLessThanOrEqual(48);
   await expect(app.radio(`Megabox ${cinema.nameEn}`)).toBeInViewport({ ratio: 1 });
 });
+
+test('a stepper’s value lies above its pill', async ({ app, page }) => {
+  await app.open();
+  const isOnTop = await page.getByText('10 min', { exact: true }).evaluate((text) => {
+    const { x, y, width, height } = text.getBoundingClientRect();
+    return document.elementFromPoint(x + width / 2, y + height / 2) === text;
+  });
+  expect(isOnTop).toBe(true);
+});

@@ -4,13 +4,15 @@ import { useFonts } from 'expo-font';
 import { useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect } from 'react';
 
-import { savedPlansAtom } from '@/atoms/archive/savedPlans';
+import { createPlanCheckAtom } from '@/atoms/archive/checking';
+import { archiveGroupsAtom } from '@/atoms/archive/savedPlans';
+import { allCinemasAtom } from '@/atoms/cinemas/cinemaLists';
 import { openDateAtom } from '@/atoms/clock';
 import { prunePinsAtom } from '@/atoms/planning/pins';
 import { pruneCacheAtom } from '@/atoms/snapshots/cache';
 import { HEAVY_FONT } from '@/lib/theme';
 
-const ARCHIVE_READ_DELAY_MS = 300;
+const READ_AHEAD_DELAY_MS = 300;
 
 /** Loads the fonts and tidies away past dates. Returns whether the first screen can be drawn. */
 export function useStartUp(): boolean {
@@ -25,9 +27,13 @@ export function useStartUp(): boolean {
     prunePins(openDate);
   }, [pruneCache, prunePins, openDate]);
 
-  // Saved plans are read while Home is being looked at, so that no tap waits for them.
+  // What the archive and the search open with is read while Home is being looked at, so that no tap waits for it.
   useEffect(() => {
-    const timer = setTimeout(() => store.get(savedPlansAtom), ARCHIVE_READ_DELAY_MS);
+    const timer = setTimeout(() => {
+      const topPlan = store.get(archiveGroupsAtom)[0]?.plans[0];
+      if (topPlan) store.get(createPlanCheckAtom(topPlan));
+      store.get(allCinemasAtom);
+    }, READ_AHEAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [store]);
 

@@ -16,6 +16,7 @@
 }
 
 :where(.plain-text) {
+  position: relative;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }

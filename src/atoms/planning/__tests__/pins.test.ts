@@ -1,5 +1,7 @@
 import { createStore } from 'jotai';
 
+import { givesPlans } from '@/utils/tuning/query';
+
 import { listPlans, openDay, setClock } from '../../../../testing/plannerStore';
 import { DATE, showing } from '../../../../testing/timetables';
 import { clearCacheAtom } from '../../snapshots/cache';
@@ -33,6 +35,12 @@ test.each([
     colorIndexes: [2, 0, 1],
   });
   expect(axis.start).toBe(600);
+});
+
+test('a fix that lifts a pin does not count on its showing, which the chain no longer lists', async () => {
+  const store = await refetchAfterPinning({ showings: [REST[0]], status: 'partial' });
+  const { tuning, day } = store.get(resultsAtom);
+  expect([givesPlans(tuning, day), givesPlans({ ...tuning, pins: [] }, day)]).toEqual([true, false]);
 });
 
 test('a pin follows its showing to another hall', async () => {
