@@ -33,6 +33,7 @@ const createDeviceProject = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       displayName: 'node',

@@ -5,6 +5,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 const OPTIONS: StackNavigationOptions = {
   headerShown: false,
 
+  // In the other mode, a browser lays each screen out again to let the page itself scroll.
+  headerMode: 'float',
+
   // Left unset, iOS's swipe back would go off with the animation.
   gestureEnabled: Platform.OS === 'ios',
 

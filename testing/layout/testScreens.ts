@@ -23,7 +23,8 @@ const WINDOWS = {
   'an unfolded phone': { width: 674, height: 800, fontScale: 1 },
 };
 
-describe.each(['en', 'ko'])('in %s', (language) => {
+/** Each language has a test file of its own, so that they run side by side. */
+export function testScreens(language) {
   test.each(Object.keys(SCENES))('%s', async (scene) => {
     const backend = Object.assign(openApp(SHOWINGS, language), { cinemas: CINEMAS });
     await screen.findAllByRole('heading');
@@ -36,4 +37,4 @@ describe.each(['en', 'ko'])('in %s', (language) => {
     }
     expect(faults).toEqual([]);
   });
-});
+}
