@@ -11,8 +11,6 @@ import { DATE, inventPlan, MORNING, OLD_TOWN, RIVERSIDE, showing } from '../../.
 import { ChangedMark } from '../ChangedMark';
 import { CheckedPlan } from '../CheckedPlan';
 
-jest.mock('@expo/vector-icons/Ionicons', () => () => null);
-
 const [X, Y, Z] = [showing('X', '09:00-11:00'), showing('Y', '11:20-13:00'), showing('Z', '14:00-16:00')];
 const SOLD_OUT = { ...Y, seatsLeft: 0, soldOut: true };
 const MOVED = { ...Y, id: 'moved', screen: '7관' };
