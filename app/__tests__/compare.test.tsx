@@ -51,7 +51,7 @@ test('a 23-minute film’s bar grows to hold its label, in step with the other c
 test('bars are drawn in points, and follow a fold', async () => {
   const [column] = await compare();
   for (const width of [170, 300]) {
-    layOut(column, { width });
+    layOut(within(column).UNSAFE_getAllByType(Rect)[0], { width });
     expect(getFirstBar(column).width).toBe(width);
   }
 });
