@@ -71,6 +71,7 @@ export function createWording(t: TFunction, language: Language): Wording {
   const describeMeal = memoize((kind: MealKind) => t(`plan.meals.${kind}`));
   const describeScreen = memoize((number: string) => t('plan.screen', { number }));
   const describeSeats = memoize((count: number) => t('plan.seats', { count }));
+  const describeNoSeats = memoize((soldOut: boolean) => t(soldOut ? 'plan.soldOut' : 'plan.seatsUnknown'));
   const listNames = memoize((kind: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays') =>
     t(`dates.${kind}`).split(' '),
   );
@@ -95,10 +96,8 @@ export function createWording(t: TFunction, language: Language): Wording {
       return number ? describeScreen(number) : pickName(screen, screenEn);
     },
     hall: (showing) => joinFacts(wording.format(showing), wording.screen(showing)),
-    seats({ soldOut, seatsLeft }) {
-      if (soldOut) return t('plan.soldOut');
-      return seatsLeft === null ? t('plan.seatsUnknown') : describeSeats(seatsLeft);
-    },
+    seats: ({ soldOut, seatsLeft }) =>
+      soldOut || seatsLeft === null ? describeNoSeats(soldOut) : describeSeats(seatsLeft),
     duration: describeDuration,
     gap: (minutes, meals) =>
       meals.length > 0

@@ -2,6 +2,7 @@ import type { Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
 
 import type { FilmDraft } from '@/hooks/useFilmDraft';
+import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import type { FilmOfDay } from '@/utils/snapshots/films';
 import { findForFilm, hasVersion, listChosenVersions, withoutFilms } from '@/utils/tuning/filmChoices';
@@ -19,6 +20,7 @@ type FilmShowingsProps = { film: FilmOfDay; day: SearchDay; draft: FilmDraft };
 /** An unfolded film: its versions, and its showings to pin. */
 export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElement {
   const wording = useWording();
+  const { hasLargeText, isNarrow } = useWindowShape();
 
   const { t } = wording;
   const { tuning } = draft;
@@ -37,6 +39,7 @@ export function FilmShowings({ film, day, draft }: FilmShowingsProps): ReactElem
         isPinned={findForFilm(tuning.pins, film)?.id === showing.id}
         givesPlans={givesPlans({ ...tuning, pins: [...otherPins, showing] }, day)}
         hasTwin={siblings.some((other) => other !== showing && other.start === showing.start)}
+        className={hasLargeText ? 'w-1/2' : isNarrow ? 'w-1/3' : 'w-1/4'}
         onToggle={draft.togglePin}
       />
     );

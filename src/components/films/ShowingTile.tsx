@@ -1,7 +1,6 @@
 import { formatMinutes, type Showing } from '@cinema/showtimes';
 import type { ReactElement } from 'react';
 
-import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
 import { toSpan } from '@/utils/plans/spans';
 import { joinFacts } from '@/utils/wording';
@@ -24,6 +23,7 @@ type ShowingTileProps = {
 
   /** Another showing of this version starts at the same time, so only the screen tells them apart. */
   hasTwin: boolean;
+  className: string;
   onToggle: (showing: Showing) => void;
 };
 
@@ -32,10 +32,10 @@ export function ShowingTile({
   isPinned,
   givesPlans,
   hasTwin,
+  className,
   onToggle,
 }: ShowingTileProps): ReactElement {
   const wording = useWording();
-  const { hasLargeText, isNarrow } = useWindowShape();
 
   const { t } = wording;
   const { frame, tone } = LOOKS[isPinned ? 'pinned' : givesPlans ? 'open' : 'faint'];
@@ -51,7 +51,7 @@ export function ShowingTile({
       role="checkbox"
       aria-checked={isPinned}
       aria-label={name}
-      className={`p-0.5 ${hasLargeText ? 'w-1/2' : isNarrow ? 'w-1/3' : 'w-1/4'}`}
+      className={`p-0.5 ${className}`}
       onPress={() => onToggle(showing)}
     >
       <Box className={`grow items-center justify-center rounded-[10px] border px-0.5 py-1.5 ${frame}`}>
