@@ -5,19 +5,24 @@ import { favouritesFile } from '@/storage/cinemaFiles';
 
 import { inventCinema } from '../../../../testing/timetables';
 import { toastAtom } from '../../toast';
-import { myCinemasAtom, toggleFavouriteAtom } from '../favourites';
+import { moveFavouriteAtom, myCinemasAtom, toggleFavouriteAtom } from '../favourites';
 
 function star(...names) {
   const store = createStore();
   const toggle = (name) => store.set(toggleFavouriteAtom, inventCinema('A', name, name, name));
   names.forEach(toggle);
-  return { toggle, getToast: () => store.get(toastAtom) };
+  return { store, toggle, getToast: () => store.get(toastAtom) };
 }
 
 const listStored = () =>
   createStore()
     .get(myCinemasAtom)
     .map(({ name }) => name);
+
+test('a cinema moves up, and stays there', () => {
+  star('1', '2', '3').store.set(moveFavouriteAtom, 'A:2', -1);
+  expect(listStored()).toEqual(['2', '1', '3']);
+});
 
 test('Undo puts a removed cinema back in its place', () => {
   const { toggle, getToast } = star('1', '2', '3');
@@ -46,10 +51,11 @@ test('Undo evicts nothing when the list has filled up since', () => {
 });
 
 test('a removal that cannot be stored is shown as a failure, with no Undo', () => {
-  const { toggle, getToast } = star('1');
+  const { store, toggle, getToast } = star('1');
   jest.spyOn(favouritesFile, 'save').mockImplementation(() => {
     throw new Error('The disk is full.');
   });
   toggle('1');
   expect(getToast()).toEqual({ key: 'storage.writeFailed' });
+  expect(store.get(myCinemasAtom)).toHaveLength(1);
 });
