@@ -10,7 +10,7 @@ import {
   showingSchema,
 } from '@cinema/showtimes';
 import { Platform } from 'react-native';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import type { CinemaDay, Reading } from '@/lib/models';
 
@@ -23,9 +23,9 @@ const BAD_REQUEST = 400;
 const MAX_CLOCK_ERROR_MS = 12 * 60 * MINUTE_MS;
 
 // Records are checked one by one, so that a bad one costs only itself.
-const replySchema = replyEnvelopeSchema.extend({
-  cinemas: z.array(z.unknown()).optional(),
-  showings: z.array(z.unknown()).max(MAX_SHOWINGS_PER_DAY).optional(),
+const replySchema = z.extend(replyEnvelopeSchema, {
+  cinemas: z.optional(z.array(z.unknown())),
+  showings: z.optional(z.array(z.unknown()).check(z.maxLength(MAX_SHOWINGS_PER_DAY))),
 });
 
 if (!API_URL && Platform.OS !== 'web') {

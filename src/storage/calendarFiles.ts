@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { joinBy } from './files/fileFormat';
 import { defineJsonFile } from './files/jsonFile';

@@ -1,5 +1,5 @@
 import { type Chain, type Cinema, cinemaSchema } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { favouriteCinemaSchema } from '@/lib/models';
 

@@ -1,5 +1,5 @@
 import { chainSchema } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import {
   filmFilterSchema,

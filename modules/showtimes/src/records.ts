@@ -1,25 +1,25 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { CHAINS } from './chains';
 
 export const MAX_SHOWINGS_PER_DAY = 2000;
 
-const textSchema = z.string().min(1);
-const seatsSchema = z.int().nonnegative().nullable();
+const textSchema = z.string().check(z.minLength(1));
+const seatsSchema = z.nullable(z.int().check(z.nonnegative()));
 
 /** Seoul wall-clock time on the real calendar day, such as `2027-01-10T01:10`. */
-const stampSchema = z.iso.datetime({ local: true, precision: -1 }).length(16);
+const stampSchema = z.iso.datetime({ local: true, precision: -1 }).check(z.length(16));
 
 export const chainSchema = z.enum(CHAINS);
 export const dateSchema = z.iso.date();
 export const instantSchema = z.iso.datetime();
 
 export const cinemaSchema = z.object({
-  id: z.string().regex(/^[ABC]:[\w-]{1,32}$/),
+  id: z.string().check(z.regex(/^[ABC]:[\w-]{1,32}$/)),
   chain: chainSchema,
   branchCode: textSchema,
   name: textSchema,
-  nameEn: textSchema.optional(),
+  nameEn: z.optional(textSchema),
   region: z.string(),
   cachedAt: instantSchema,
 });
@@ -31,39 +31,39 @@ export const showingSchema = z
     date: dateSchema,
     filmId: textSchema,
     filmTitle: textSchema,
-    filmTitleEn: textSchema.optional(),
+    filmTitleEn: z.optional(textSchema),
     format: z.string(),
 
     /** Within a day, showings of one `format` all have the same `formatEn`. */
-    formatEn: textSchema.optional(),
+    formatEn: z.optional(textSchema),
     screen: z.string(),
-    screenEn: textSchema.optional(),
+    screenEn: z.optional(textSchema),
 
     /** The chain sells the hall or format as special, such as IMAX or Gold Class. */
-    specialHall: z.boolean().optional(),
+    specialHall: z.optional(z.boolean()),
     start: stampSchema,
     end: stampSchema,
-    runtimeMin: z.int().nonnegative(),
+    runtimeMin: z.int().check(z.nonnegative()),
     seatsLeft: seatsSchema,
     seatsTotal: seatsSchema,
     soldOut: z.boolean(),
-    dayPassEligible: z.boolean().nullable(),
+    dayPassEligible: z.nullable(z.boolean()),
   })
-  .refine(({ start, end }) => start < end, 'A showing must end after it starts.');
+  .check(z.refine(({ start, end }) => start < end, 'A showing must end after it starts.'));
 
 /** A reply without its records. */
 export const replyEnvelopeSchema = z.object({
   status: z.enum(['ok', 'partial', 'failed']),
   fetchedAt: instantSchema,
-  message: z.string().optional(),
+  message: z.optional(z.string()),
 
   /** `forbidden`: the chain does not let the backend read it. A newer backend's reasons read as none. */
-  reason: z.literal('forbidden').optional().catch(undefined),
+  reason: z.catch(z.optional(z.literal('forbidden')), undefined),
 });
 
-export const cinemasReplySchema = replyEnvelopeSchema.extend({ cinemas: z.array(cinemaSchema) });
-export const showingsReplySchema = replyEnvelopeSchema.extend({
-  showings: z.array(showingSchema).max(MAX_SHOWINGS_PER_DAY),
+export const cinemasReplySchema = z.extend(replyEnvelopeSchema, { cinemas: z.array(cinemaSchema) });
+export const showingsReplySchema = z.extend(replyEnvelopeSchema, {
+  showings: z.array(showingSchema).check(z.maxLength(MAX_SHOWINGS_PER_DAY)),
 });
 
 export type Cinema = z.infer<typeof cinemaSchema>;

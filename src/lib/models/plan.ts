@@ -1,5 +1,5 @@
 import { cinemaSchema, dateSchema, instantSchema, showingSchema } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { MIN_FILMS } from '../limits';
 import { MEAL_KINDS } from '../timePresets';
@@ -11,13 +11,13 @@ export const savedPlanSchema = z.object({
   id: z.string(),
   cinema: cinemaSchema,
   date: dateSchema,
-  showings: z.array(showingSchema).min(MIN_FILMS),
-  colorIndexes: z.array(z.int().nonnegative()),
-  totalWaitMin: z.int().nonnegative(),
+  showings: z.array(showingSchema).check(z.minLength(MIN_FILMS)),
+  colorIndexes: z.array(z.int().check(z.nonnegative())),
+  totalWaitMin: z.int().check(z.nonnegative()),
   meals: z.array(planMealSchema),
 
   // Null where it is not known.
-  seatsReadAt: instantSchema.nullable(),
+  seatsReadAt: z.nullable(instantSchema),
   savedAt: instantSchema,
 });
 

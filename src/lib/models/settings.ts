@@ -1,5 +1,5 @@
 import { cinemaSchema, instantSchema } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 export const LANGUAGES = ['ko', 'en'] as const;
 

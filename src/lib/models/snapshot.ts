@@ -1,5 +1,5 @@
 import { type Cinema, dateSchema, instantSchema, showingSchema } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 export const fetchSnapshotSchema = z.object({
   cinemaId: z.string(),

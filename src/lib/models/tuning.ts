@@ -8,21 +8,21 @@ import {
   type Showing,
   showingSchema,
 } from '@cinema/showtimes';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { BREAK_CHOICES, MAX_FILMS_CHOICES, MEAL_CHOICES, SEATS_CHOICES } from '../limits';
 import { TIME_PRESETS } from '../timePresets';
 
-const minuteSchema = z.int().min(0).max(LAST_MINUTE);
+const minuteSchema = z.int().check(z.minimum(0), z.maximum(LAST_MINUTE));
 const filmSchema = z.object({
   filmId: z.string(),
   filmTitle: z.string(),
-  filmTitleEn: z.string().optional(),
+  filmTitleEn: z.optional(z.string()),
 });
-const versionSchema = z.object({ format: z.string(), formatEn: z.string().optional() });
+const versionSchema = z.object({ format: z.string(), formatEn: z.optional(z.string()) });
 
 export const steeringSchema = z.object({
-  finishBy: minuteSchema.nullable(),
+  finishBy: z.nullable(minuteSchema),
   lunch: z.boolean(),
   dinner: z.boolean(),
   mealMin: z.literal(MEAL_CHOICES),
@@ -31,8 +31,8 @@ export const steeringSchema = z.object({
 });
 
 // Records hold the whole cinema, so they still read after the cinema list is cleared.
-export const plannerStateSchema = steeringSchema.extend({
-  cinema: cinemaSchema.nullable(),
+export const plannerStateSchema = z.extend(steeringSchema, {
+  cinema: z.nullable(cinemaSchema),
   date: dateSchema,
   timeFrom: minuteSchema,
   timeTo: minuteSchema,
@@ -65,15 +65,15 @@ export const resultViewSchema = z.object({
 
 export const DEFAULT_VIEW: ResultView = { sort: 'mostFilms', countFilter: 'all', showAllOfCount: false };
 
-export const filmFilterSchema = filmSchema.extend({
+export const filmFilterSchema = z.extend(filmSchema, {
   chain: chainSchema,
   mode: z.enum(['must', 'exclude']),
   updatedAt: instantSchema,
 });
 
-export const filmVersionsSchema = filmSchema.extend({
+export const filmVersionsSchema = z.extend(filmSchema, {
   chain: chainSchema,
-  chosen: z.array(versionSchema).min(1),
+  chosen: z.array(versionSchema).check(z.minLength(1)),
 });
 
 /** The whole showing, since chains drop one once it begins. A withdrawn pin is kept only to say so. */

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { DEFAULT_STATE } from '@/lib/models';
 

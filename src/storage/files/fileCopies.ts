@@ -1,11 +1,11 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { writeWithRoom } from './cacheRoom';
 import { deleteFile, readFile, writeFile } from './disk';
 import { type FileFormat, getVersion, parseStored } from './fileFormat';
 
-const versionSchema = z.object({ version: z.int().positive() });
-const envelopeSchema = z.object({ sequence: z.int().positive(), data: z.unknown() });
+const versionSchema = z.object({ version: z.int().check(z.positive()) });
+const envelopeSchema = z.object({ sequence: z.int().check(z.positive()), data: z.unknown() });
 
 /** One of a file's two copies. A missing or faulty one has sequence 0. */
 export type FileCopy<T> = { name: string; sequence: number; data?: T; fault?: 'damaged' | 'newer' };

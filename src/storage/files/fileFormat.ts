@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod/mini';
 
 import type { StorageTopic } from './problems';
 
@@ -7,7 +7,7 @@ export type Migration = (data: never) => unknown;
 
 export type FileFormat<T> = {
   topic: StorageTopic;
-  schema: z.ZodType<T>;
+  schema: z.ZodMiniType<T>;
 
   /** In order, from version 1: each one raises the file's version. */
   migrations?: readonly Migration[];
