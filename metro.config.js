@@ -6,10 +6,5 @@ const config = getDefaultConfig(__dirname);
 // The backend's address is written into the code, and Metro's cache would keep an old one.
 config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
 
-// Running each module at its first use starts the web app sooner. Phones keep Expo's order, as none has tried this.
-config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
-});
-
 // A rem is 14 on native unless set; the web has 16.
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -11,6 +11,7 @@ import { openDateAtom } from '@/atoms/clock';
 import { prunePinsAtom } from '@/atoms/planning/pins';
 import { pruneCacheAtom } from '@/atoms/snapshots/cache';
 import { HEAVY_FONT } from '@/lib/theme';
+import { preloadLibraries } from '@/services/libraries';
 
 const READ_AHEAD_DELAY_MS = 300;
 
@@ -33,6 +34,7 @@ export function useStartUp(): boolean {
       const topPlan = store.get(archiveGroupsAtom)[0]?.plans[0];
       if (topPlan) store.get(createPlanCheckAtom(topPlan));
       store.get(allCinemasAtom);
+      preloadLibraries();
     }, READ_AHEAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [store]);

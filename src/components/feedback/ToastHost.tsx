@@ -1,7 +1,6 @@
 import { useAtom } from 'jotai';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { toastAtom } from '@/atoms/toast';
@@ -10,6 +9,7 @@ import { useWording } from '@/hooks/useWording';
 
 import { Tappable } from '../buttons/Tappable';
 import { Box } from '../elements/Box';
+import { FadingBox } from '../elements/FadingBox';
 import { AppText } from '../text/AppText';
 import { LiveText } from '../text/LiveText';
 
@@ -44,9 +44,8 @@ export function ToastHost(): ReactElement {
       style={{ bottom: bottom + tabBar + 3 }}
     >
       {toast && (
-        <Animated.View
+        <FadingBox
           key={toast.key}
-          entering={FadeIn.duration(150)}
           pointerEvents={toast.onUndo ? 'auto' : 'none'}
           style={{ maxWidth: '100%' }}
         >
@@ -62,7 +61,7 @@ export function ToastHost(): ReactElement {
               </Tappable>
             )}
           </Box>
-        </Animated.View>
+        </FadingBox>
       )}
     </View>
   );

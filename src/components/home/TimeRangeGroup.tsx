@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { useAtom } from 'jotai';
 import { type ReactElement, useState } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { plannerStateAtom } from '@/atoms/planning/plannerState';
 import { useWording } from '@/hooks/useWording';
@@ -12,6 +11,7 @@ import { findPreset, moveRangeEnd } from '@/utils/tuning/timeRange';
 
 import { Chip } from '../buttons/Chip';
 import { Box } from '../elements/Box';
+import { FadingBox } from '../elements/FadingBox';
 import { Group } from '../forms/Group';
 import { Row } from '../forms/Row';
 import { TimeField } from '../forms/TimeField';
@@ -77,14 +77,14 @@ export function TimeRangeGroup(): ReactElement {
       </Box>
       {chosen === 'custom' &&
         (['timeFrom', 'timeTo'] as const).map((end) => (
-          <Animated.View key={end} entering={FadeIn}>
+          <FadingBox key={end}>
             <TimeField
               label={t(FIELD_LABELS[end])}
               end={end}
               minutes={state[end]}
               onChange={(minutes) => handleMove(end, minutes)}
             />
-          </Animated.View>
+          </FadingBox>
         ))}
     </Group>
   );

@@ -1,0 +1,2 @@
+/** A phone runs every module as it starts. */
+export function preloadLibraries(): void {}
