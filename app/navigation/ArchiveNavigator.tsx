@@ -1,13 +1,9 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { ArchiveScreen } from '../screens/ArchiveScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { SavedPlanScreen } from '../screens/SavedPlanScreen';
-import type { StackRoutes } from './routes';
-import { useStackOptions } from './useStackOptions';
-
-const Stack = createStackNavigator<StackRoutes>();
+import { Stack, useStackOptions } from './navigators';
 
 export function ArchiveNavigator(): ReactElement {
   return (

@@ -1,13 +1,9 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { DetailScreen } from '../screens/DetailScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ResultsScreen } from '../screens/ResultsScreen';
-import type { StackRoutes } from './routes';
-import { useStackOptions } from './useStackOptions';
-
-const Stack = createStackNavigator<StackRoutes>();
+import { Stack, useStackOptions } from './navigators';
 
 export function PlanNavigator(): ReactElement {
   return (

@@ -1,9 +1,4 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import {
-  createStackNavigator,
-  type StackNavigationOptions,
-  TransitionPresets,
-} from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -13,19 +8,9 @@ import { ChangeFilmSheet } from '../sheets/ChangeFilmSheet';
 import { CinemaSearchSheet } from '../sheets/CinemaSearchSheet';
 import { DetailsSheet } from '../sheets/DetailsSheet';
 import { FilmsSheet } from '../sheets/FilmsSheet';
-import { LINKING, type StackRoutes } from './routes';
+import { SHEET_OPTIONS, Stack, useStackOptions } from './navigators';
+import { LINKING } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { useStackOptions } from './useStackOptions';
-
-const Stack = createStackNavigator<StackRoutes>();
-
-const SHEET_OPTIONS: StackNavigationOptions = {
-  ...TransitionPresets.BottomSheetAndroid,
-  presentation: 'modal',
-  gestureEnabled: true,
-  cardOverlayEnabled: true,
-  cardStyle: { flex: 1, backgroundColor: 'transparent' },
-};
 
 /** After a crash, the address still names the screen that crashed: `startsAtHome` ignores it. */
 type RootNavigatorProps = { startsAtHome: boolean };

@@ -5,12 +5,17 @@ import type { BoxProps } from './Box';
 
 type PhoneProps = Pick<
   PressableProps,
-  'accessibilityActions' | 'accessibilityHint' | 'accessibilityValue' | 'onAccessibilityAction'
+  | 'accessibilityActions'
+  | 'accessibilityHint'
+  | 'accessibilityLargeContentTitle'
+  | 'accessibilityShowsLargeContentViewer'
+  | 'accessibilityValue'
+  | 'onAccessibilityAction'
 >;
 
 export type PlainButtonProps<Host = View, Event = GestureResponderEvent> = PhoneProps &
   BoxProps &
-  Pick<PressableProps, 'aria-busy' | 'aria-checked' | 'aria-expanded'> & {
+  Pick<PressableProps, 'aria-busy' | 'aria-checked' | 'aria-expanded' | 'aria-selected'> & {
     ref?: Ref<Host>;
     'aria-describedby'?: string;
     disabled?: boolean;

@@ -18,6 +18,7 @@ export function PlainButton({
       aria-describedby={props['aria-describedby']}
       aria-expanded={props['aria-expanded']}
       aria-label={props['aria-label']}
+      aria-selected={props['aria-selected']}
       data-testid={props.testID}
       disabled={props.disabled}
       className={`box plain-button ${props.className}`}

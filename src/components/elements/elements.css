@@ -1,4 +1,4 @@
-/* React Native's defaults, for bare elements: they draw several times faster than react-native-web's components. */
+/* React Native's defaults, for bare elements: they skip the work that react-native-web's components do for each one. */
 :where(.box) {
   position: relative;
   display: flex;

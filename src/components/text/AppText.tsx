@@ -16,6 +16,7 @@ const VARIANTS = {
   control: { size: 'text-[0.9375rem] leading-[1.25rem]', isHeavy: false },
   note: { size: 'text-[0.8125rem] leading-[1.125rem]', isHeavy: false },
   caption: { size: 'text-[0.75rem] leading-[1rem]', isHeavy: false },
+  tab: { size: 'text-[12px] leading-[16px] font-medium', isHeavy: false },
   badge: { size: 'text-[0.6875rem] leading-[1rem] font-bold', isHeavy: false },
 };
 

@@ -1,0 +1,27 @@
+import { StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+
+import { Box } from '@/components/elements/Box';
+
+import { RouteBox } from './RouteBox';
+
+export function PlainStack(props: { children: ReactNode }): ReactElement {
+  const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
+
+  useEffect(() => {
+    if (state.index === 0) return;
+    return navigation.addListener?.('tabPress', () => {
+      if (navigation.isFocused()) navigation.dispatch({ ...StackActions.popToTop(), target: state.key });
+    });
+  }, [navigation, state.index, state.key]);
+
+  return render(
+    <Box className="flex-1">
+      {state.routes.map(({ key }, index) => (
+        <RouteBox key={key} isOpen={index === state.index} isShown>
+          {descriptors[key]!.render()}
+        </RouteBox>
+      ))}
+    </Box>,
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Box } from '@/components/elements/Box';
+
+type RouteBoxProps = { isOpen: boolean; isShown?: boolean; children: ReactNode };
+
+/** It keeps its size out of sight: without one, every card measures zero and a list draws them all. */
+export function RouteBox({ isOpen, isShown = isOpen, children }: RouteBoxProps): ReactElement {
+  return (
+    <Box
+      aria-hidden={!isOpen}
+      className={`absolute inset-0 z-0 overflow-hidden ${isShown ? '' : 'invisible'}`}
+    >
+      {children}
+    </Box>
+  );
+}
