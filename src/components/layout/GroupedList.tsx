@@ -1,13 +1,16 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
+import type { FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 
 import { MARGIN } from '@/lib/layout';
 
+import { List } from './List';
 import { ListCell } from './ListCell';
-import { LIST_PROPS } from './listProps';
 import { SectionTitle } from './SectionTitle';
 
 const CONTENT_STYLE = { paddingHorizontal: MARGIN, paddingBottom: MARGIN };
+
+// By default a new list draws two rows at a time, and lays itself out after each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 20 };
 
 type Entry<T> = string | { item: T; isFirst: boolean; isLast: boolean };
 
@@ -28,20 +31,14 @@ export function GroupedList<T>({
   query,
   ...props
 }: GroupedListProps<T>): ReactElement {
-  const list = useRef<FlashListRef<Entry<T>>>(null);
-
   const entries = groups.flatMap(({ title, items }): Entry<T>[] => [
     title,
     ...items.map((item, index) => ({ item, isFirst: index === 0, isLast: index === items.length - 1 })),
   ]);
 
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   return (
-    <FlashList
-      ref={list}
+    <List
+      subject={query}
       data={entries}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : getKey(entry.item))}
       getItemType={(entry) => typeof entry}
@@ -55,10 +52,9 @@ export function GroupedList<T>({
         )
       }
       contentContainerStyle={CONTENT_STYLE}
-      {...LIST_PROPS}
+      overrideProps={FIRST_ROWS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-
       {...props}
     />
   );

@@ -1,8 +1,6 @@
-import type { Combination } from '@cinema/planner';
 import type { Cinema } from '@cinema/showtimes';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useAtomValue, useSetAtom } from 'jotai';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import type { Results } from '@/atoms/planning/results';
 import { dayLoadAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
@@ -11,7 +9,7 @@ import type { Plan } from '@/lib/models';
 import { joinShowingIds } from '@/utils/plans/planKey';
 
 import { Box } from '../elements/Box';
-import { LIST_PROPS } from '../layout/listProps';
+import { List } from '../layout/List';
 import { PlanCard } from '../plans/PlanCard/PlanCard';
 import { SnapshotNotices } from '../snapshots/SnapshotNotices';
 import { NoPlans } from './NoPlans';
@@ -42,16 +40,14 @@ export function PlanList({
   const { failure } = useAtomValue(dayLoadAtom);
   const loadDay = useSetAtom(loadDayAtom);
   const pull = usePullToRefresh(() => loadDay('refresh'));
-  const list = useRef<FlashListRef<Combination>>(null);
 
   // Tuning goes back to the best plan, and a failure to its notice; the clock leaves the scroll alone.
-  useLayoutEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [results?.tuning, failure]);
+  const tuning = results?.tuning;
+  const subject = useMemo(() => ({ tuning, failure }), [tuning, failure]);
 
   return (
-    <FlashList
-      ref={list}
+    <List
+      subject={subject}
       testID="plan-list"
       data={results?.combinations}
       renderItem={({ item }) =>
@@ -77,7 +73,6 @@ export function PlanList({
       }
       ListEmptyComponent={<NoPlans cinema={cinema} empty={results?.empty ?? null} />}
       contentContainerStyle={{ paddingHorizontal: margin }}
-      {...LIST_PROPS}
       maxItemsInRecyclePool={SPARE_CARDS}
       {...pull}
     />
