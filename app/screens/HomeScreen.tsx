@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
 import { cinemaAtom, plannerStateAtom, stripDateAtom } from '@/atoms/planning/plannerState';
+import { startDayAtom } from '@/atoms/snapshots/currentDay';
 import { PillButton } from '@/components/buttons/PillButton';
 import { RoundButton } from '@/components/buttons/RoundButton';
 import { CinemaChips } from '@/components/cinemas/CinemaChips';
@@ -19,11 +20,15 @@ import { joinFacts } from '@/utils/wording';
 
 import type { ScreenProps } from '../navigation/routes';
 
+// A reply that comes this soon is waited for, so that Results are drawn once, with no flash of a spinner.
+const QUICK_REPLY_MS = 100;
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const wording = useWording();
   const cinema = useAtomValue(cinemaAtom);
   const date = useAtomValue(stripDateAtom);
   const updateState = useSetAtom(plannerStateAtom);
+  const startDay = useSetAtom(startDayAtom);
 
   const { t } = wording;
   const subtitle =
@@ -38,8 +43,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     navigation.navigate('CinemaSearch');
   }
 
-  function handlePlan(): void {
+  async function handlePlan(): Promise<void> {
     updateState({ date });
+    await Promise.race([startDay(), new Promise((resolve) => setTimeout(resolve, QUICK_REPLY_MS))]);
     navigation.navigate('Results');
   }
 

@@ -2,18 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue, useSetAtom } from 'jotai';
 import { useLayoutEffect, useRef } from 'react';
 
-import { daySlotAtom, loadDayAtom } from '@/atoms/snapshots/currentDay';
+import { daySlotAtom, openDayAtom } from '@/atoms/snapshots/currentDay';
 
 /** Loads the chosen day as Results opens, and again only if it has lost that day: a new date, or a cleared cache. */
 export function useDayLoading(): void {
   const isFocused = useIsFocused();
   const slot = useAtomValue(daySlotAtom);
-  const loadDay = useSetAtom(loadDayAtom);
+  const openDay = useSetAtom(openDayAtom);
   const openedSlot = useRef<typeof slot>(null);
 
   useLayoutEffect(() => {
     if (!isFocused || slot === openedSlot.current) return;
     openedSlot.current = slot;
-    void loadDay('open');
-  }, [slot, isFocused, loadDay]);
+    openDay();
+  }, [slot, isFocused, openDay]);
 }

@@ -1,4 +1,4 @@
-import { atom } from 'jotai';
+import { atom, type ExtractAtomValue } from 'jotai';
 
 import { isRecent } from '@/utils/snapshots/isFresh';
 
@@ -28,4 +28,18 @@ export const isStaleAtom = atom((get) => {
 export const loadDayAtom = atom(null, async (get, set, reason: 'open' | 'refresh') => {
   const day = get(currentDayAtom);
   if (day) await set(loadCinemaDayAtom, day, reason);
+});
+
+const headStartAtom = atom<ExtractAtomValue<typeof daySlotAtom>>(null);
+
+/** Loads the day for Results before they open. */
+export const startDayAtom = atom(null, (get, set) => {
+  set(headStartAtom, get(daySlotAtom));
+  return set(loadDayAtom, 'open');
+});
+
+/** Loads the day as Results open. After a head start it does not ask again, even if that has failed by now. */
+export const openDayAtom = atom(null, (get, set) => {
+  if (get(headStartAtom) !== get(daySlotAtom)) void set(loadDayAtom, 'open');
+  set(headStartAtom, null);
 });
