@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useInsertionEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { languageAtom } from '@/atoms/settings';
@@ -16,7 +16,8 @@ export function WordingProvider({ children }: WordingProviderProps): ReactElemen
   const { t } = useTranslation(undefined, { i18n, lng: language });
   const wording = createWording(t, language);
 
-  useEffect(() => setPageLanguage(language), [language]);
+  // Before anything is measured, since a new language restyles the whole page.
+  useInsertionEffect(() => setPageLanguage(language), [language]);
 
   return <WordingContext value={wording}>{children}</WordingContext>;
 }

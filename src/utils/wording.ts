@@ -72,6 +72,7 @@ export function createWording(t: TFunction, language: Language): Wording {
   const describeScreen = memoize((number: string) => t('plan.screen', { number }));
   const describeSeats = memoize((count: number) => t('plan.seats', { count }));
   const describeNoSeats = memoize((soldOut: boolean) => t(soldOut ? 'plan.soldOut' : 'plan.seatsUnknown'));
+  const parseDate = memoize(parseSeoulTime);
   const listNames = memoize((kind: 'months' | 'shortMonths' | 'weekdays' | 'shortWeekdays') =>
     t(`dates.${kind}`).split(' '),
   );
@@ -108,7 +109,7 @@ export function createWording(t: TFunction, language: Language): Wording {
 
     // The names come from the translations, since Hermes has only part of Intl.
     date(date, style) {
-      const { year, month, day, weekday } = parseSeoulTime(date);
+      const { year, month, day, weekday } = parseDate(date);
       return t(`dates.${style}`, {
         year,
         day,

@@ -1,4 +1,3 @@
-import { parseSeoulTime } from '@cinema/showtimes';
 import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactElement } from 'react';
 
@@ -43,7 +42,7 @@ export function DateStrip(): ReactElement {
               {wording.date(date, 'shortWeekday')}
             </AppText>
             <AppText variant="figure" tone={tone}>
-              {parseSeoulTime(date).day}
+              {Number(date.slice(-2))}
             </AppText>
           </Tappable>
         );
