@@ -71,7 +71,7 @@ describe.each(CHAINS)('chain %s', (chain) => {
   });
 
   test('decodes entities, composes Hangul and trims', async () => {
-    const title = ` ${'달'.normalize('NFD')} &amp;\n별\u200B `;
+    const title = ` ${'달'.normalize('NFD')} &amp;\n\x1B[32m별\x1B[0m\u200B `;
     const { showings } = await readDay(chain, [{ format: '2D&#40;자막&#41;', title }]);
     expect(showings).toMatchObject([{ format: '2D(자막)', filmTitle: '달 & 별' }]);
   });

@@ -1,5 +1,7 @@
 // The kinds of field that the chains' rows are made of. Any of them may come as a string or a number.
 
+import { stripVTControlCharacters } from 'node:util';
+
 import { dateSchema, LAST_MINUTE } from '@cinema/showtimes';
 import { decode } from 'html-entities';
 import { z } from 'zod';
@@ -7,7 +9,7 @@ import { z } from 'zod';
 const MAX_TEXT_LENGTH = 300;
 
 function cleanText(raw: string | number | boolean | null | undefined): string {
-  return decode(String(raw ?? ''))
+  return decode(stripVTControlCharacters(String(raw ?? '')))
     .replace(/[\u200B\uFEFF]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .normalize('NFC')
