@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { findCard, openApp, plan, press } from '../../testing/deviceApp';
@@ -35,4 +36,16 @@ test('the day-pass switch keeps only eligible showings, and says so', async () =
   await press('Plan');
   await screen.findByText('1 plan.');
   expect(screen.getByText(/unknown pass eligibility are left out/)).toBeOnTheScreen();
+});
+
+test.each([
+  [320, 254],
+  [1180, 544],
+])('at %d pt and 200%% text, a film’s title asks for %d pt of its row', async (width, flexBasis) => {
+  Dimensions.set({ window: { width, height: 844, scale: 2, fontScale: 2 } });
+  openApp([showing('X', '10:00-12:00')]);
+  await plan();
+  await press(/^Films/);
+  const row = within(await screen.findByTestId('film-row'));
+  expect(row.getByRole('button', { expanded: false })).toHaveStyle({ flexBasis });
 });

@@ -4,6 +4,6 @@ import { useTextScale } from './useTextScale';
 const NARROWEST_ROW = 250;
 
 /** The room that a row's text asks for, before what stands beside it wraps under it. */
-export function useTextBasis(width: number): { flexBasis: number } {
-  return { flexBasis: Math.min(width * useTextScale(), NARROWEST_ROW) };
+export function useTextBasis(width: number, rowWidth = NARROWEST_ROW): { flexBasis: number } {
+  return { flexBasis: Math.min(width * useTextScale(), rowWidth) };
 }

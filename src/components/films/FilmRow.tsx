@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { FilmDraft } from '@/hooks/useFilmDraft';
 import { useTextBasis } from '@/hooks/useTextBasis';
 import { useWindowShape } from '@/hooks/useWindowShape';
 import { useWording } from '@/hooks/useWording';
+import { MARGIN } from '@/lib/layout';
 import type { FilmOfDay } from '@/utils/snapshots/films';
 import { findForFilm } from '@/utils/tuning/filmChoices';
 import type { SearchDay } from '@/utils/tuning/searchDay';
@@ -20,6 +22,9 @@ const MODES = ['neutral', 'must', 'exclude'] as const;
 // With less room than this for the title, the selector goes under it.
 const SUMMARY_WIDTH = 272;
 
+// The list's margins, the row's, and the sheet's border.
+const ROW_MARGINS = 4 * MARGIN + 2;
+
 type FilmRowProps = {
   film: FilmOfDay;
   day: SearchDay;
@@ -31,7 +36,8 @@ type FilmRowProps = {
 export function FilmRow({ film, day, draft, isUnfolded, onFold }: FilmRowProps): ReactElement {
   const { t, title } = useWording();
   const { isWide } = useWindowShape();
-  const basis = useTextBasis(SUMMARY_WIDTH);
+  const { width } = useWindowDimensions();
+  const basis = useTextBasis(SUMMARY_WIDTH, width - ROW_MARGINS);
 
   const canUnfold = film.showings.length > 0 || findForFilm(draft.tuning.versions, film) !== undefined;
   const summary = (
