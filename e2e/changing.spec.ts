@@ -70,4 +70,6 @@ test('a saved plan sells out, is checked and is planned anew around the rest', a
   await expect(app.card('09:00 X.*11:30 W.*14:00 Z.*16:30 Y')).toBeVisible();
   await app.button('Undo').click();
   await expect(app.button(/^Remove:/)).toHaveCount(0);
+  await page.goBack();
+  await expect(app.button('Check now')).toBeVisible();
 });

@@ -68,6 +68,53 @@ test('the browser’s Back and Forward retrace every step', async ({ app, page }
   await expect(app.card('F0')).toBeVisible();
 });
 
+test('the browser’s Back closes a sheet, and returns to the tab that was left', async ({ app, page }) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.tab('Archive').click();
+  await app.tab('Plan').click();
+  await app.button('Films').click();
+  await page.goBack();
+  await expect(app.card('F0')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText('Save plans from results.')).toBeVisible();
+  await page.goBack();
+  await expect(app.card('F0')).toBeVisible();
+});
+
+test('a tab keeps its screen out of sight, and a tap on the open tab goes to its first', async ({
+  app,
+  page,
+}) => {
+  await app.open(DAY);
+  await app.plan();
+  await app.card('F0').click();
+  await app.tab('Archive').click();
+  await expect(page.getByRole('tab', { selected: true })).toHaveText(/Archive/);
+  await expect(page.getByText('Copy text')).toBeHidden();
+  await app.tab('Plan').click();
+  await expect(app.button('Copy text')).toBeVisible();
+  await app.tab('Plan').press('Enter');
+  await expect(app.button('Plan')).toBeVisible();
+  await expect(page).toHaveURL(/\d\/$/);
+});
+
+test('a list draws no card below the window until it is scrolled', async ({ app, page }) => {
+  const getLastTop = async () => (await page.getByTestId('plan-card').last().boundingBox()).y;
+  await app.open(DAY);
+  await app.plan();
+  await app.button('Shorter break').click();
+  const list = await page.getByTestId('plan-list').boundingBox();
+  expect(await getLastTop()).toBeLessThan(list.y + list.height);
+
+  await app.card('F0').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 30);
+    await page.waitForTimeout(100);
+    expect(await getLastTop()).toBeGreaterThan(list.y + list.height);
+  }).toPass({ intervals: [0], timeout: 5000 });
+});
+
 test('reloading on the films sheet comes back to the results', async ({ app, page }) => {
   await app.open(DAY);
   await app.plan();

@@ -1,13 +1,15 @@
-import { StackActions, StackRouter, useNavigationBuilder } from '@react-navigation/native';
+import { StackActions, useNavigationBuilder } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
 import { Box } from '@/components/elements/Box';
 
+import { createStackRouter } from './createStackRouter';
 import { RouteBox } from './RouteBox';
 
 export function PlainStack(props: { children: ReactNode }): ReactElement {
-  const { state, descriptors, navigation, render } = useNavigationBuilder(StackRouter, props);
+  const { state, descriptors, navigation, render } = useNavigationBuilder(createStackRouter, props);
 
+  // A tap on the open tab goes back to its first screen.
   useEffect(() => {
     if (state.index === 0) return;
     return navigation.addListener?.('tabPress', () => {
