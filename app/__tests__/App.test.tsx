@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import stored from '@/storage/__tests__/version1/files.json';
@@ -15,6 +15,38 @@ test('choosing a cinema and pressing Plan shows a plan', async () => {
   await plan();
   expect(await findCard('12:20 Y')).toHaveTextContent(/10:00 – 14:00/);
   expect(backend.requests.at(-1)).toMatch(/\/chains\/A\/showings\?cinemaId=A%3A1&date=2027-01-09$/);
+});
+
+async function planWithReplyAfter(delayMs, reply) {
+  const backend = openApp(PAIR);
+  await press('Search cinemas');
+  await press('CGV Riverside');
+  const before = () => new Promise((resolve) => setTimeout(resolve, delayMs));
+  Object.assign(backend, { requests: [], before }, reply);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Plan' })[0]);
+  return backend;
+}
+
+test.each([
+  [50, false],
+  [300, true],
+])('a reply after %d ms is asked for at the tap, and shows a spinner: %s', async (delayMs, hasSpinner) => {
+  const backend = await planWithReplyAfter(delayMs);
+  expect(backend.requests).toHaveLength(1);
+  await act(() => jest.advanceTimersByTimeAsync(delayMs - 1));
+  expect(screen.queryByText('Loading CGV showtimes…') !== null).toBe(hasSpinner);
+  await findCard('12:20 Y');
+  expect(backend.requests).toHaveLength(1);
+});
+
+test('a reply that fails before Results open is not asked for again until the next Plan', async () => {
+  const backend = await planWithReplyAfter(0, { status: 'failed' });
+  await screen.findByRole('button', { name: 'Retry' });
+  expect(backend.requests).toHaveLength(1);
+  await press('Back');
+  backend.status = 'ok';
+  await press('Plan');
+  await findCard('12:20 Y');
 });
 
 test('tuning changes the plans without a request', async () => {

@@ -48,6 +48,21 @@ test('a tab does not take the second tap on a sheet’s button', async () => {
   expect(await screen.findByText('Save plans from results.')).toBeOnTheScreen();
 });
 
+test('a tab keeps its screen, and a tap on the open tab goes to its first', async () => {
+  openApp(DAY);
+  await plan();
+  await findCard('X.*Y.*Z');
+  await openTab('Archive');
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  expect(screen.getByRole(role, { selected: true })).toHaveTextContent(/Archive/);
+  await openTab('Plan');
+  await settle();
+  await findCard('X.*Y.*Z');
+  await openTab('Plan');
+  await settle();
+  expect(screen.getByRole('button', { name: 'Search cinemas' })).toBeOnTheScreen();
+});
+
 test('a changed number of plans is announced', async () => {
   const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   openApp(DAY);
