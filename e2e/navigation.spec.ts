@@ -99,20 +99,15 @@ test('a tab keeps its screen out of sight, and a tap on the open tab goes to its
   await expect(page).toHaveURL(/\d\/$/);
 });
 
-test('a list draws no card below the window until it is scrolled', async ({ app, page }) => {
-  const getLastTop = async () => (await page.getByTestId('plan-card').last().boundingBox()).y;
+test('the browser’s Forward opens Results anew, and asks for a day that failed', async ({ app, page }) => {
   await app.open(DAY);
+  await page.route('**/showings?*', (route) => route.abort(), { times: 1 });
   await app.plan();
-  await app.button('Shorter break').click();
-  const list = await page.getByTestId('plan-list').boundingBox();
-  expect(await getLastTop()).toBeLessThan(list.y + list.height);
-
-  await app.card('F0').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 30);
-    await page.waitForTimeout(100);
-    expect(await getLastTop()).toBeGreaterThan(list.y + list.height);
-  }).toPass({ intervals: [0], timeout: 5000 });
+  await expect(app.button('Retry')).toBeVisible();
+  await page.goBack();
+  await expect(app.button('Plan')).toBeVisible();
+  await page.goForward();
+  await expect(app.card('F0')).toBeVisible();
 });
 
 test('reloading on the films sheet comes back to the results', async ({ app, page }) => {
