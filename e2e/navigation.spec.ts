@@ -49,6 +49,16 @@ test('a sheet takes the focus, keeps it from the tabs, and gives it back on Esca
   await expect(app.button('Search cinemas')).toBeFocused();
 });
 
+test('a sheet shades the screen beside it', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await app.open();
+  await app.button('Search cinemas').click();
+  await expect(page.getByRole('dialog').locator('../..')).toHaveCSS(
+    'background-color',
+    /^rgba\(0, 0, 0, 0\.25/,
+  );
+});
+
 test('the browser’s Back and Forward retrace every step', async ({ app, page }) => {
   await app.open(DAY);
   await app.plan();

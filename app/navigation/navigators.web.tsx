@@ -7,7 +7,7 @@ import { PlainTabs } from './web/PlainTabs';
 export const Stack = createNavigatorFactory(PlainStack)();
 export const Tabs = createNavigatorFactory(PlainTabs)();
 
-export const SHEET_OPTIONS = {};
+export const SHEET_OPTIONS = { isSheet: true };
 
 export function useStackOptions(): object {
   return {};

@@ -6,7 +6,9 @@ import { Box } from '@/components/elements/Box';
 import { createStackRouter } from './createStackRouter';
 import { RouteBox } from './RouteBox';
 
-export function PlainStack(props: { children: ReactNode }): ReactElement {
+type PlainStackProps = { children: ReactNode };
+
+export function PlainStack(props: PlainStackProps): ReactElement {
   const { state, descriptors, navigation, render } = useNavigationBuilder(createStackRouter, props);
 
   // A tap on the open tab goes back to its first screen.
@@ -19,11 +21,15 @@ export function PlainStack(props: { children: ReactNode }): ReactElement {
 
   return render(
     <Box className="flex-1">
-      {state.routes.map(({ key }, index) => (
-        <RouteBox key={key} isOpen={index === state.index} isShown>
-          {descriptors[key]!.render()}
-        </RouteBox>
-      ))}
+      {state.routes.map(({ key }, index) => {
+        const route = descriptors[key]!;
+        const shade = 'isSheet' in route.options ? 'bg-[#00000040]' : '';
+        return (
+          <RouteBox key={key} isOpen={index === state.index} className={shade}>
+            {route.render()}
+          </RouteBox>
+        );
+      })}
     </Box>,
   );
 }

@@ -15,14 +15,16 @@ export function PlainTabs({ tabBar, ...props }: PlainTabsProps): ReactElement {
   return render(
     <>
       <Box className="flex-1">
-        {state.routes.map(
-          ({ key }, index) =>
+        {state.routes.map(({ key }, index) => {
+          const isOpen = index === state.index;
+          return (
             visited.includes(index) && (
-              <RouteBox key={key} isOpen={index === state.index}>
+              <RouteBox key={key} isOpen={isOpen} className={isOpen ? '' : 'invisible'}>
                 {descriptors[key]!.render()}
               </RouteBox>
-            ),
-        )}
+            )
+          );
+        })}
       </Box>
       {tabBar({ state, navigation })}
     </>,

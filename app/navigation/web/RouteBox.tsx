@@ -2,15 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Box } from '@/components/elements/Box';
 
-type RouteBoxProps = { isOpen: boolean; isShown?: boolean; children: ReactNode };
+type RouteBoxProps = { isOpen: boolean; className: string; children: ReactNode };
 
 /** It keeps its size out of sight: without one, every card measures zero and a list draws them all. */
-export function RouteBox({ isOpen, isShown = isOpen, children }: RouteBoxProps): ReactElement {
+export function RouteBox({ isOpen, className, children }: RouteBoxProps): ReactElement {
   return (
-    <Box
-      aria-hidden={!isOpen}
-      className={`absolute inset-0 z-0 overflow-hidden ${isShown ? '' : 'invisible'}`}
-    >
+    <Box aria-hidden={!isOpen} className={`absolute inset-0 z-0 overflow-hidden ${className}`}>
       {children}
     </Box>
   );
