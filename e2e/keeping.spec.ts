@@ -82,11 +82,15 @@ test('on a phone’s side the archive and Compare have room, and a short film is
   }).toPass({ timeout: 5000 });
 });
 
-test('a short drag on an archive row neither deletes nor opens its plan', async ({ app, page }) => {
+test('a short drag on an archive row, even as the first gesture, neither deletes nor opens its plan', async ({
+  app,
+  page,
+}) => {
   await app.open(DAY);
   await app.plan();
   await app.button('Save to archive').first().click();
   await app.tab('Archive').click();
+  await page.reload();
   const row = page.getByTestId('archive-row');
   await row.hover({ position: { x: 300, y: 30 } });
   const { x, y } = await row.boundingBox();

@@ -1,3 +1,6 @@
+// In a browser it has to hear the first pointer go down, before any press loads it.
+import './readTap';
+
 import type { ReactElement } from 'react';
 
 import { PlainButton, type PlainButtonProps } from '../elements/PlainButton';
