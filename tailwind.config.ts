@@ -31,6 +31,7 @@ export default {
     colors: {
       transparent: 'transparent',
       white: '#FFFFFF',
+      shade: '#00000040',
 
       // Tailwind's reset colours placeholders with this, by default too faint to read.
       gray: { 400: 'var(--secondary)' },

@@ -23,7 +23,7 @@ export function PlainStack(props: PlainStackProps): ReactElement {
     <Box className="flex-1">
       {state.routes.map(({ key }, index) => {
         const route = descriptors[key]!;
-        const shade = 'isSheet' in route.options ? 'bg-[#00000040]' : '';
+        const shade = 'isSheet' in route.options ? 'bg-shade' : '';
         return (
           <RouteBox key={key} isOpen={index === state.index} className={shade}>
             {route.render()}

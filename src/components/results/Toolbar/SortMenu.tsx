@@ -85,7 +85,7 @@ export function SortMenu({ sort, className, onChange }: SortMenuProps): ReactEle
             <Pressable
               role="button"
               aria-label={t('common.close')}
-              className="absolute inset-0 bg-[#00000040]"
+              className="absolute inset-0 bg-shade"
               onPress={(event) => acceptPress(event) && setIsOpen(false)}
             />
           </ColorScope>
